@@ -1,0 +1,91 @@
+import type { CardView, UserData } from '../../storage/records';
+import { scanViews } from '../../storage/scanViews';
+import type { UserDataStore } from '../../storage/userDataStore';
+import { addViews, updateView } from '../../storage/viewPages';
+import { getMonth, type LocalMonth } from '../../utils/localDate';
+import { createTimeSlicer } from '../../utils/scheduling';
+import type { Backup, ProgressListener } from './backupFormat';
+import { mergeRecords } from './mergeRecords';
+
+/** The rating and step of `restored`, where `local` never had one. */
+function getMissingFields(local: CardView, restored: CardView): Partial<CardView> {
+  const { rating, nextStep, stepStatus, stepSavedAt } = restored;
+  return {
+    ...(local.rating === null && rating !== null && { rating }),
+    ...(local.stepSavedAt === null && nextStep !== null && { nextStep, stepStatus, stepSavedAt }),
+  };
+}
+
+function mergeMonth(
+  data: UserData,
+  month: LocalMonth,
+  restoredViews: readonly CardView[],
+  localViews: ReadonlyMap<string, CardView>,
+): UserData {
+  let viewPages = data.viewPages;
+  const additions: CardView[] = [];
+  for (const restored of restoredViews) {
+    const local = localViews.get(restored.id);
+    if (!local) {
+      additions.push(restored);
+      continue;
+    }
+    const changes = getMissingFields(local, restored);
+    if (Object.keys(changes).length > 0) viewPages = updateView(viewPages, local, changes);
+  }
+  if (additions.length > 0) viewPages = addViews(viewPages, month, additions);
+  return viewPages === data.viewPages ? data : { ...data, viewPages };
+}
+
+async function requireFlush(store: UserDataStore): Promise<void> {
+  if (!(await store.flush())) throw new Error('Restore stopped: a storage write failed.');
+}
+
+/**
+ * Merges `backup` into the store and returns the number of Views added. Every step only adds and
+ * is idempotent, so an interrupted restore is completed by running it again.
+ */
+export async function restoreBackup(
+  store: UserDataStore,
+  backup: Backup,
+  onProgress: ProgressListener,
+): Promise<number> {
+  const localViews = new Map<string, CardView>();
+  const viewCounts = new Map<string, number>();
+  function countView({ cardId }: CardView): void {
+    viewCounts.set(cardId, (viewCounts.get(cardId) ?? 0) + 1);
+  }
+
+  await scanViews(store, (views, fraction) => {
+    for (const view of views) {
+      localViews.set(view.id, view);
+      countView(view);
+    }
+    onProgress(fraction / 4);
+    return 'continue';
+  });
+
+  let addedCount = 0;
+  const viewsByMonth = new Map<LocalMonth, CardView[]>();
+  for (const view of backup.views) {
+    const month = getMonth(view.localDate);
+    const monthViews = viewsByMonth.get(month) ?? [];
+    monthViews.push(view);
+    viewsByMonth.set(month, monthViews);
+    if (localViews.has(view.id)) continue;
+    addedCount += 1;
+    countView(view);
+  }
+
+  const yieldIfDue = createTimeSlicer();
+  for (const [index, [month, views]] of [...viewsByMonth].entries()) {
+    await yieldIfDue();
+    store.update((data) => mergeMonth(data, month, views, localViews));
+    await requireFlush(store);
+    onProgress(0.25 + (0.75 * (index + 1)) / viewsByMonth.size);
+  }
+
+  store.update((data) => mergeRecords(data, backup, viewCounts));
+  await requireFlush(store);
+  return addedCount;
+}

@@ -1,0 +1,20 @@
+import { CARDS, type Card } from '../../data/cardLibrary';
+import type { ThemeId } from '../../data/themes';
+
+/** A choice of "Right now". The first theme supplies its icon and color. */
+export interface Situation {
+  name: string;
+  themeIds: readonly [ThemeId, ...ThemeId[]];
+}
+
+export const SITUATIONS: readonly Situation[] = [
+  { name: 'Overthinking', themeIds: ['overthinking', 'uncertainty'] },
+  { name: 'Stuck', themeIds: ['unstuck', 'confidence', 'purpose'] },
+  { name: 'Depleted', themeIds: ['burnout', 'self-compassion', 'boundaries'] },
+  { name: 'Distracted', themeIds: ['focus', 'habits'] },
+  { name: 'Need a reset', themeIds: ['calm', 'resilience'] },
+];
+
+export function listSituationCards(situation: Situation | null): readonly Card[] {
+  return situation ? CARDS.filter((card) => situation.themeIds.includes(card.themeId)) : CARDS;
+}
