@@ -10,6 +10,8 @@ const APPLICATION_ID = 'app.stillstep';
 const LIGHT_BACKGROUND = '#F2EBFA';
 const DARK_BACKGROUND = '#02011A';
 
+const ACCENT = '#5B2BA8';
+
 // Both stores need a larger build number with each upload. Version 1.2.3 gives 1002003.
 const buildNumber = version.split('.').reduce((total, part) => total * 1000 + Number(part), 0);
 
@@ -29,6 +31,7 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   backgroundColor: DARK_BACKGROUND,
+  primaryColor: ACCENT,
   icon: './assets/icon.png',
   updates: { enabled: false },
   ios: {
@@ -72,7 +75,7 @@ module.exports = {
     withoutReleaseNetwork,
     withoutPushEntitlement,
     [withStorageCapacity, { megabytes: 64 }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#5B2BA8' }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT }],
     [
       'expo-splash-screen',
       {
