@@ -1,0 +1,24 @@
+import type { DevEnvironment } from '../environment';
+import { useObservable } from '../observable';
+import { Choice, Section } from './primitives';
+
+export function FailureControls({ devState }: DevEnvironment): React.JSX.Element {
+  const { storageFailure, isCaptureFailing } = useObservable(devState);
+
+  return (
+    <Section title="Failures">
+      <Choice
+        label="Storage failure"
+        options={['none', 'reads', 'writes']}
+        value={storageFailure}
+        onChange={(option) => void devState.update({ storageFailure: option })}
+      />
+      <Choice
+        label="Image capture"
+        options={['succeeds', 'fails']}
+        value={isCaptureFailing ? 'fails' : 'succeeds'}
+        onChange={(option) => void devState.update({ isCaptureFailing: option === 'fails' })}
+      />
+    </Section>
+  );
+}
