@@ -1,6 +1,6 @@
 import type { ActiveMonth, Progress } from '../../storage/records';
-import type { LocalDate } from '../../utils/localDate';
-import { countActiveDays } from './activeDays';
+import { addDays, type LocalDate } from '../../utils/localDate';
+import { listActiveDates } from './activeDays';
 import { getDayChange } from './dayChange';
 
 /** Counts `today` as an active day. */
@@ -24,6 +24,15 @@ export interface StreakStatus {
   isReturning: boolean;
 }
 
+/** True when the last active day restarted the streak, and false when it was the user's first. */
+function followsGap(progress: Progress, activeMonths: readonly ActiveMonth[]): boolean {
+  const { currentStreak, longestStreak, lastActiveDate } = progress;
+  if (currentStreak !== 1 || lastActiveDate === null) return false;
+  // Travel or a corrected clock can add the previous day, or a later one, without any gap.
+  const previousDate = addDays(lastActiveDate, -1);
+  return longestStreak > 1 || listActiveDates(activeMonths).some((date) => date < previousDate);
+}
+
 export function getStreakStatus(
   progress: Progress,
   activeMonths: readonly ActiveMonth[],
@@ -31,9 +40,8 @@ export function getStreakStatus(
 ): StreakStatus {
   const change = getDayChange(progress.lastActiveDate, today);
   if (change === 'gap') return { dayCount: 0, isReturning: true };
-  const hasEarlierStreak = progress.longestStreak > 1 || countActiveDays(activeMonths) > 1;
   return {
     dayCount: progress.currentStreak,
-    isReturning: change === 'same' && progress.currentStreak === 1 && hasEarlierStreak,
+    isReturning: change === 'same' && followsGap(progress, activeMonths),
   };
 }
