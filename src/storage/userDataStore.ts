@@ -40,7 +40,6 @@ export async function openUserDataStore(
   let isClosed = false;
 
   function enqueueChanges(previous: UserData, next: UserData): void {
-    // Pages go first: a saved step must be written before its draft is cleared.
     if (next.viewPages !== previous.viewPages) {
       viewRevision += 1;
       for (const [pageId, page] of Object.entries(next.viewPages)) {
@@ -48,7 +47,10 @@ export async function openUserDataStore(
       }
     }
     for (const name of RECORD_NAMES) {
-      if (next[name] !== previous[name]) writeQueue.enqueue(getRecordKey(name), next[name]);
+      if (next[name] === previous[name]) continue;
+      // The stored draft is the only copy of a saved step until the step's page is written.
+      if (name === 'stepDraft') writeQueue.enqueueLast(getRecordKey(name), next[name]);
+      else writeQueue.enqueue(getRecordKey(name), next[name]);
     }
   }
 
