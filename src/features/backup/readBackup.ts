@@ -21,6 +21,8 @@ async function readBackupText(file: ReadableFile): Promise<string> {
   // `trim` also removes a byte-order mark.
   const text = fileText.trim();
   if (text === '') throw new BackupError('empty');
+  // Decoded as UTF-8, a UTF-16 file has a NUL beside each ASCII character.
+  if (text.includes([...BACKUP_FORMAT].join('\0'))) throw new BackupError('wrongEncoding');
   if (!text.includes(BACKUP_FORMAT)) throw new BackupError('notBackup');
   // A decoder substitutes U+FFFD for bytes that are not UTF-8; restoring them would garble steps.
   if (text.includes('\uFFFD')) throw new BackupError('wrongEncoding');
