@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createProgress, PROPERTY_OPTIONS, TODAY } from '../../../../test/support/builders';
 import { addDays } from '../../../utils/localDate';
