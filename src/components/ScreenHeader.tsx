@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GAP, layout } from '../theme/spacing';
+import { IconButton } from './IconButton';
+import { ThemedText } from './ThemedText';
+
+export function ScreenHeader({ title }: { title: string }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <View style={[layout.column, styles.header]}>
+      <IconButton
+        label="Back"
+        icon="chevron-left"
+        size={26}
+        onPress={navigation.goBack}
+        style={styles.backButton}
+      />
+      <ThemedText role="heading" variant="heading" isCompact style={layout.shrink}>
+        {title}
+      </ThemedText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', paddingBottom: GAP.medium },
+  backButton: { marginLeft: -14 },
+});

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { GAP } from '../theme/spacing';
+import { Button } from './Button';
+
+interface SheetActionsProps {
+  closeLabel?: string;
+  onClose: () => void;
+  confirmation?: {
+    label: string;
+    isDestructive?: boolean;
+    isDisabled?: boolean;
+    onConfirm: () => void;
+  };
+}
+
+/** The footer of a `Sheet`: a closing button, and beside it an optional confirming one. */
+export function SheetActions({ closeLabel, onClose, confirmation }: SheetActionsProps): ReactNode {
+  if (!confirmation) {
+    return <Button label={closeLabel ?? 'OK'} onPress={onClose} style={styles.button} />;
+  }
+  return (
+    <>
+      <Button
+        label={closeLabel ?? 'Cancel'}
+        variant="plain"
+        onPress={onClose}
+        style={styles.button}
+      />
+      <Button
+        label={confirmation.label}
+        variant={confirmation.isDestructive ? 'destructive' : 'primary'}
+        disabled={confirmation.isDisabled}
+        onPress={confirmation.onConfirm}
+        style={styles.button}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flex: 1, paddingHorizontal: GAP.small } });

@@ -1,0 +1,8 @@
+import { useSyncExternalStore } from 'react';
+
+import { useServices } from './ServicesContext';
+
+export function useIsForeground(): boolean {
+  const { lifecycle } = useServices();
+  return useSyncExternalStore(lifecycle.subscribeToForeground, lifecycle.isForeground);
+}
