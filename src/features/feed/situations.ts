@@ -1,5 +1,7 @@
 import { CARDS, type Card } from '../../data/cardLibrary';
 import type { ThemeId } from '../../data/themes';
+import type { UserData } from '../../storage/records';
+import { listEnabledThemeIds } from '../themes/themePrefs';
 
 /** A choice of "Right now". The first theme supplies its icon and color. */
 export interface Situation {
@@ -17,4 +19,10 @@ export const SITUATIONS: readonly Situation[] = [
 
 export function listSituationCards(situation: Situation | null): readonly Card[] {
   return situation ? CARDS.filter((card) => situation.themeIds.includes(card.themeId)) : CARDS;
+}
+
+/** The themes of `situation` that are switched on. */
+export function listSituationThemeIds(data: UserData, situation: Situation): ThemeId[] {
+  const enabledThemeIds = listEnabledThemeIds(data);
+  return situation.themeIds.filter((themeId) => enabledThemeIds.includes(themeId));
 }
