@@ -58,3 +58,7 @@ export function enforceReminderLimit(data: UserData): UserData {
   );
   return { ...data, reminders };
 }
+
+export function findReminder(data: UserData, reminderId: string | undefined): Reminder | undefined {
+  return data.reminders.find((reminder) => reminder.id === reminderId);
+}

@@ -1,0 +1,51 @@
+import { useRef, useState, type RefObject } from 'react';
+import type { View } from 'react-native';
+
+import { useDialog } from '../../contexts/DialogContext';
+import { useServices } from '../../contexts/ServicesContext';
+import { useToast } from '../../contexts/ToastContext';
+
+interface ShareActions {
+  isBusy: boolean;
+  shareText: (text: string) => void;
+  shareImage: (view: RefObject<View | null>) => void;
+}
+
+/** The system does not tell a cancel from a share, so success shows no message. */
+export function useShare(onChooseText: () => void): ShareActions {
+  const { sharing } = useServices();
+  const showToast = useToast();
+  const showDialog = useDialog();
+  const [isBusy, setIsBusy] = useState(false);
+  // Android rejects a second share while one is open, and a double tap precedes the next render.
+  const isSharing = useRef(false);
+
+  async function runShare(share: () => Promise<void>): Promise<void> {
+    if (isSharing.current) return;
+    isSharing.current = true;
+    setIsBusy(true);
+    await share().catch(() => showToast('Couldn’t open the share sheet. Please try again.'));
+    isSharing.current = false;
+    setIsBusy(false);
+  }
+
+  async function captureAndShare(view: RefObject<View | null>): Promise<void> {
+    // A receiving app can read an image after its sheet closes, so it is deleted only now.
+    const uri = await sharing
+      .deleteTemporaryFiles()
+      .then(() => sharing.captureImage(view))
+      .catch(() => null);
+    if (uri !== null) return sharing.shareImage(uri);
+    showDialog({
+      title: "Couldn't create image",
+      message: 'You can still share this card as text.',
+      confirmation: { label: 'Share as text', onConfirm: onChooseText },
+    });
+  }
+
+  return {
+    isBusy,
+    shareText: (text) => void runShare(() => sharing.shareText(text)),
+    shareImage: (view) => void runShare(() => captureAndShare(view)),
+  };
+}
