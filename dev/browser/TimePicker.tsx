@@ -6,7 +6,7 @@ import { formatTime } from '../../src/utils/format';
 const inputStyle: CSSProperties = {
   alignSelf: 'center',
   padding: '10px 18px',
-  border: '1px solid rgba(128, 128, 128, 0.4)',
+  border: 'none',
   borderRadius: 14,
   background: 'transparent',
   font: '28px system-ui, sans-serif',
