@@ -41,6 +41,11 @@ it('uses defaults for the values that the device does not report', () => {
   });
 });
 
+it("uses the engine's time zone when Intl rejects the device's", () => {
+  setDeviceRegion({}, { timeZone: 'Unknown/Zone' });
+  expect(clock.getRegion().timeZone).toBe(Intl.DateTimeFormat().resolvedOptions().timeZone);
+});
+
 it('reads the time zone again at each call', () => {
   setDeviceRegion({}, { timeZone: 'Europe/Berlin' });
   clock.getRegion();
