@@ -48,7 +48,13 @@ async function acceptPurchases(
 }
 
 async function getEntitlement(store: StoreBillingModule): Promise<StoreEntitlement> {
-  return acceptPurchases(store, await store.getPurchases());
+  const purchases = await store.getPurchases();
+  const entitlement = await acceptPurchases(store, purchases);
+  // Verification can fail for a paid subscription, so a failure must not end premium.
+  if (!entitlement.premium && purchases.some(({ state }) => state === 'unverified')) {
+    throw new Refused('StoreKit could not verify the current entitlement.');
+  }
+  return entitlement;
 }
 
 async function getProducts(store: StoreBillingModule): Promise<Product[]> {
@@ -62,10 +68,16 @@ async function getProducts(store: StoreBillingModule): Promise<Product[]> {
   return products;
 }
 
+/** Google Play would sell a second plan alongside the first and charge for both. */
+function blocksPurchase(current: NativePurchase, productId: string): boolean {
+  // A suspended plan is charged again when it resumes.
+  if (current.isSuspended) return current.productId !== productId;
+  return grantsPremium(current) || current.state === 'pending';
+}
+
 async function purchase(store: StoreBillingModule, productId: string): Promise<PurchaseResult> {
-  // Google Play would sell the second plan alongside the first and charge for both.
   let purchases = await store.getPurchases();
-  if (!purchases.some((current) => grantsPremium(current) || current.state === 'pending')) {
+  if (!purchases.some((current) => blocksPurchase(current, productId))) {
     try {
       purchases = await store.purchase(productId);
     } catch (error) {
@@ -82,7 +94,13 @@ async function purchase(store: StoreBillingModule, productId: string): Promise<P
 }
 
 async function restore(store: StoreBillingModule): Promise<StoreEntitlement> {
-  await store.syncPurchases?.();
+  try {
+    await store.syncPurchases?.();
+  } catch (error) {
+    // `AppStore.sync()` also throws `userCancelled` when the device has no network.
+    if (isCanceledError(error)) throw new Offline('syncPurchases was canceled.', { cause: error });
+    throw error;
+  }
   return getEntitlement(store);
 }
 

@@ -6,6 +6,7 @@ import { createCodedError } from './scriptedStore';
 
 const PURCHASE = { productId: PRODUCT_IDS.month, state: 'purchased' };
 const PLAY_PURCHASE = { ...PURCHASE, purchaseToken: 'token', isAcknowledged: false };
+const UNVERIFIED_PURCHASE = { ...PURCHASE, state: 'unverified' };
 
 let store;
 let billing;
@@ -58,6 +59,16 @@ describe('entitlement', () => {
     },
   );
 
+  it('rejects with Refused when the only transaction is unverified', async () => {
+    store.getPurchases.mockResolvedValue([UNVERIFIED_PURCHASE]);
+    await expect(billing.getEntitlement()).rejects.toThrow(Refused);
+  });
+
+  it('is granted by a verified transaction beside an unverified one', async () => {
+    store.getPurchases.mockResolvedValue([UNVERIFIED_PURCHASE, PURCHASE]);
+    expect((await billing.getEntitlement()).premium).toBe(true);
+  });
+
   it('is read without the sign-in prompt of syncPurchases', async () => {
     await billing.getEntitlement();
     expect(store.syncPurchases).not.toHaveBeenCalled();
@@ -68,6 +79,16 @@ describe('entitlement', () => {
       store.getPurchases.mockResolvedValue([PURCHASE]);
     });
     expect((await billing.restore()).premium).toBe(true);
+  });
+});
+
+describe('restore', () => {
+  it.each([
+    ['ERR_STOREKIT_USER_CANCELED', Offline],
+    ['ERR_STOREKIT_OTHER', Refused],
+  ])('maps the syncPurchases code %s to %p', async (code, expectedClass) => {
+    store.syncPurchases.mockRejectedValue(createCodedError(code));
+    await expect(billing.restore()).rejects.toThrow(expectedClass);
   });
 });
 
@@ -110,6 +131,23 @@ describe('purchase', () => {
     store.getPurchases.mockResolvedValue([{ ...PLAY_PURCHASE, state: 'pending' }]);
     expect(await billing.purchase(PRODUCT_IDS.year)).toEqual({ status: 'pending' });
     expect(store.purchase).not.toHaveBeenCalled();
+  });
+
+  describe('while a plan is suspended', () => {
+    beforeEach(() => {
+      store.getPurchases.mockResolvedValue([{ ...PLAY_PURCHASE, isSuspended: true }]);
+      store.purchase.mockResolvedValue([PLAY_PURCHASE]);
+    });
+
+    it('refuses the other plan without starting a purchase', async () => {
+      await expect(billing.purchase(PRODUCT_IDS.year)).rejects.toThrow(Refused);
+      expect(store.purchase).not.toHaveBeenCalled();
+    });
+
+    it('starts a purchase of the same plan', async () => {
+      await billing.purchase(PRODUCT_IDS.month);
+      expect(store.purchase).toHaveBeenCalledWith(PRODUCT_IDS.month);
+    });
   });
 
   it('queries again when Google Play reports the product as already owned', async () => {
