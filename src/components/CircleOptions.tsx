@@ -20,7 +20,7 @@ interface CircleOptionsProps {
   disabled?: boolean;
 }
 
-/** Seven round options that share the width. Their targets touch and stay 44 high. */
+/** Seven round options that share the width. Their targets stay 44 high. */
 export function CircleOptions({ options, role, disabled }: CircleOptionsProps): ReactNode {
   const { palette } = useAppearance();
   return (
@@ -49,7 +49,8 @@ export function CircleOptions({ options, role, disabled }: CircleOptionsProps): 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', marginHorizontal: -2 },
-  target: { flex: 1, minHeight: TOUCH_TARGET, paddingHorizontal: 2 },
-  circle: { width: '100%', maxWidth: 48, aspectRatio: 1, borderRadius: RADIUS.pill },
+  row: { flexDirection: 'row', justifyContent: 'space-between', marginHorizontal: -2 },
+  // The width limit is here, because Yoga applies `aspectRatio` before `maxWidth`.
+  target: { flex: 1, maxWidth: 52, minHeight: TOUCH_TARGET, paddingHorizontal: 2 },
+  circle: { width: '100%', aspectRatio: 1, borderRadius: RADIUS.pill },
 });

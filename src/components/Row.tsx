@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppearance } from '../contexts/AppearanceContext';
 import type { IconName } from '../theme/icons';
-import { GAP, layout } from '../theme/spacing';
+import { layout } from '../theme/spacing';
 import { Icon } from './Icon';
 import { SwitchTrack } from './SwitchTrack';
 import { ThemedText, type TextTone } from './ThemedText';
@@ -97,6 +97,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 14,
-    paddingVertical: GAP.small,
+    paddingVertical: 10,
   },
 });

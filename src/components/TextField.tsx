@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 96, maxHeight: 150, paddingVertical: 10, textAlignVertical: 'top' },
+  multiline: { minHeight: 116, maxHeight: 150, paddingVertical: 10, textAlignVertical: 'top' },
 });

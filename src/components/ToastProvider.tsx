@@ -24,32 +24,34 @@ function ToastView({ toast, onClose }: { toast: Toast; onClose: () => void }): R
   const insets = useSafeAreaInsets();
   const { message, action } = toast;
   return (
-    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.frame]}>
-      <Entrance
-        role="alert"
-        style={[
-          layout.row,
-          styles.toast,
-          { backgroundColor: palette.sheet, borderColor: palette.accent },
-          { marginBottom: insets.bottom + BOTTOM_OFFSET, pointerEvents: action ? 'auto' : 'none' },
-        ]}
-      >
-        <ThemedText variant="callout" style={styles.message}>
-          {message}
-        </ThemedText>
-        {action && (
-          <Button
-            label={action.label}
-            variant="link"
-            isSmall
-            onPress={() => {
-              onClose();
-              action.onPress();
-            }}
-          />
-        )}
-      </Entrance>
-    </KeyboardAvoidingView>
+    <Entrance
+      role="alert"
+      style={[
+        layout.row,
+        styles.toast,
+        {
+          backgroundColor: palette.sheet,
+          borderColor: palette.accent,
+          boxShadow: palette.shadow,
+        },
+        { marginBottom: insets.bottom + BOTTOM_OFFSET, pointerEvents: action ? 'auto' : 'none' },
+      ]}
+    >
+      <ThemedText variant="callout" style={styles.message}>
+        {message}
+      </ThemedText>
+      {action && (
+        <Button
+          label={action.label}
+          variant="link"
+          isSmall
+          onPress={() => {
+            onClose();
+            action.onPress();
+          }}
+        />
+      )}
+    </Entrance>
   );
 }
 
@@ -71,7 +73,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <ToastContext value={showToast}>
       {children}
-      {toast && <ToastView key={toast.message} toast={toast} onClose={() => setToast(null)} />}
+      {/* Always mounted, because it learns the keyboard's height only from events. */}
+      <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.frame]}>
+        {toast && <ToastView key={toast.message} toast={toast} onClose={() => setToast(null)} />}
+      </KeyboardAvoidingView>
     </ToastContext>
   );
 }
@@ -80,15 +85,14 @@ const styles = StyleSheet.create({
   frame: {
     alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingHorizontal: GUTTER,
+    paddingHorizontal: GUTTER + GAP.medium,
     pointerEvents: 'box-none',
   },
   toast: {
-    width: '100%',
     maxWidth: MAX_COLUMN_WIDTH - 2 * GUTTER,
-    paddingHorizontal: GAP.tiny,
-    borderRadius: RADIUS.card,
+    paddingHorizontal: GAP.small,
+    borderRadius: RADIUS.hero,
     borderWidth: 1,
   },
-  message: { flex: 1, paddingVertical: 14, paddingHorizontal: GAP.medium },
+  message: { flexShrink: 1, paddingVertical: 14, paddingHorizontal: GAP.medium },
 });

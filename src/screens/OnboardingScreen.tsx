@@ -50,7 +50,7 @@ export function OnboardingScreen(): ReactNode {
   }
 
   return (
-    <Screen hasCornerPlanet={!tutorial}>
+    <Screen hasCornerPlanet={stepIndex === THEME_STEP_INDEX}>
       <View style={[layout.column, styles.header]}>
         <View>
           {stepIndex > 0 && (

@@ -16,7 +16,7 @@ export function RecoveryScreen(): ReactNode {
     >
       <ScrollBody>
         <EmptyState
-          icon="cloud"
+          icon="alert-circle"
           title="Couldn’t open your data"
           message="Nothing has been changed or removed. Trying again, or restarting your phone, usually helps."
         >

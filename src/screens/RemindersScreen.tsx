@@ -31,7 +31,7 @@ export function RemindersScreen(): ReactNode {
           <EmptyState
             icon="bell"
             title="No reminders yet"
-            message="Pick a time, and a card will come to you. It never mentions your streak."
+            message="Pick a time, and one card will come to you. Just the card, never a nudge about streaks."
           />
         )}
         {reminders.map((reminder) => (

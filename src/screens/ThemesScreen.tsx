@@ -53,7 +53,7 @@ export function ThemesScreen(): ReactNode {
             role="switch"
             icon="sunrise"
             title="New cards first"
-            description="See every card in a theme before any repeats"
+            description="Save repeats for later"
             isChecked={newCardsFirst}
             onPress={() => changeSettings({ newCardsFirst: !newCardsFirst })}
           />

@@ -40,6 +40,8 @@ export interface Palette {
   /** Opaque: sheets, dialogs and toasts. */
   sheet: string;
   scrim: string;
+  /** A `boxShadow` for what floats with no scrim behind it. */
+  shadow: string;
   /** The unfilled part of a bar, an orbit or a switch. */
   track: string;
   switchThumb: string;
@@ -64,6 +66,7 @@ const SCHEME_COLORS: Record<ColorScheme, Omit<Palette, 'scheme' | 'accent' | 'ac
     border: 'rgba(255, 255, 255, 0.12)',
     sheet: '#1A1235',
     scrim: 'rgba(2, 1, 26, 0.72)',
+    shadow: '0 8px 28px rgba(2, 1, 26, 0.8)',
     track: 'rgba(255, 255, 255, 0.16)',
     switchThumb: '#FFFFFF',
     onAccent: '#0A0A14',
@@ -81,6 +84,7 @@ const SCHEME_COLORS: Record<ColorScheme, Omit<Palette, 'scheme' | 'accent' | 'ac
     border: 'rgba(58, 14, 102, 0.12)',
     sheet: '#FFFFFF',
     scrim: 'rgba(26, 14, 56, 0.56)',
+    shadow: '0 8px 28px rgba(58, 14, 102, 0.3)',
     track: 'rgba(58, 14, 102, 0.16)',
     switchThumb: '#FFFFFF',
     onAccent: '#FFFFFF',

@@ -63,7 +63,9 @@ export function TimerPlanet({
       }
       style={[layout.centered, styles.sky]}
     >
-      <Stars color={palette.star} count={26} seed={1} />
+      <View style={[layout.decoration, styles.stars]}>
+        <Stars color={palette.star} count={24} seed={1} />
+      </View>
       <CrossFade
         color={getThemeGlow(card.themeId)}
         renderLayer={(color) => <Planet color={color} size={size} />}
@@ -91,4 +93,6 @@ export function TimerPlanet({
 
 const styles = StyleSheet.create({
   sky: { flex: 1, minHeight: SIZE.minimum, maxHeight: SIZE.maximum + 16 },
+  // Clear of the XP award that floats below the header.
+  stars: { top: 36 },
 });

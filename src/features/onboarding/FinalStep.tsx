@@ -2,11 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { Entrance } from '../../components/Entrance';
 import { ChoiceRow, RowContent } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { ScrollBody } from '../../components/ScrollBody';
-import { ThemedText } from '../../components/ThemedText';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { DISCLAIMER } from '../../data/legalTexts';
 import type { TimeOfDay } from '../../services/types';
@@ -29,19 +29,9 @@ export function FinalStep({
         <Button label="Start reflecting" onPress={() => onFinish(hasReminder ? time : null)} />
       }
     >
-      <Entrance style={layout.stack}>
-        <ThemedText role="heading" variant="title" isCompact>
-          Before you begin
-        </ThemedText>
+      <Entrance>
+        <EmptyState icon="sunrise" title="Before you begin" message={DISCLAIMER} />
         <RowGroup>
-          <View accessible style={layout.row}>
-            <RowContent
-              icon="info"
-              iconColor={palette.accent}
-              title="For everyday moments"
-              description={DISCLAIMER}
-            />
-          </View>
           <View accessible style={layout.row}>
             <RowContent
               icon="lock"
@@ -50,8 +40,6 @@ export function FinalStep({
               description="There’s no account. What you rate and write stays on this phone."
             />
           </View>
-        </RowGroup>
-        <RowGroup>
           <ChoiceRow
             role="switch"
             icon="bell"

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Surface } from '../../components/Surface';
@@ -53,6 +53,12 @@ export function MonthCalendar(): ReactNode {
   const activeDays = listActiveDays(activeMonths, month);
   const summary = [formatCount(activeDays.length, 'active day'), activeDays.join(', ')];
 
+  function moveByMonths(monthCount: number): void {
+    const nextMonth = addMonths(month, monthCount);
+    setMonth(nextMonth);
+    AccessibilityInfo.announceForAccessibility(formatMonth(nextMonth, languageTag));
+  }
+
   return (
     <Surface style={styles.calendar}>
       <View style={layout.row}>
@@ -60,23 +66,16 @@ export function MonthCalendar(): ReactNode {
           label="Previous month"
           icon="chevron-left"
           disabled={!activeMonths.some((entry) => entry.month < month)}
-          onPress={() => setMonth(addMonths(month, -1))}
+          onPress={() => moveByMonths(-1)}
         />
-        <ThemedText
-          role="heading"
-          aria-live="polite"
-          variant="bodyStrong"
-          isCentered
-          isCompact
-          style={layout.fill}
-        >
+        <ThemedText role="heading" variant="bodyStrong" isCentered isCompact style={layout.fill}>
           {formatMonth(month, languageTag)}
         </ThemedText>
         <IconButton
           label="Next month"
           icon="chevron-right"
           disabled={month >= currentMonth}
-          onPress={() => setMonth(addMonths(month, 1))}
+          onPress={() => moveByMonths(1)}
         />
       </View>
       <View

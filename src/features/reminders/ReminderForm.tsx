@@ -6,6 +6,7 @@ import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Surface } from '../../components/Surface';
 import { ThemedText } from '../../components/ThemedText';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useCalendar } from '../../contexts/CalendarContext';
 import type { Reminder } from '../../storage/records';
 import { layout } from '../../theme/spacing';
@@ -31,6 +32,8 @@ interface ReminderFormProps {
 
 export function ReminderForm({ reminder, onChange }: ReminderFormProps): ReactNode {
   const { firstWeekday } = useCalendar();
+  const weekdayError = reminder.weekdays.length === 0 ? 'Pick at least one day.' : null;
+  useAnnouncement(weekdayError);
   const weekdayOptions = listWeekdays(firstWeekday).map(({ index, name }) => ({
     label: name,
     text: name.slice(0, 1),
@@ -47,9 +50,9 @@ export function ReminderForm({ reminder, onChange }: ReminderFormProps): ReactNo
       </Section>
       <Section title="Days">
         <CircleOptions role="checkbox" options={weekdayOptions} />
-        {reminder.weekdays.length === 0 && (
+        {weekdayError && (
           <ThemedText role="alert" variant="caption" tone="destructive">
-            Pick at least one day.
+            {weekdayError}
           </ThemedText>
         )}
       </Section>

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Surface } from '../../components/Surface';
 import { ThemedText } from '../../components/ThemedText';
 import { Touchable } from '../../components/Touchable';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { GAP, layout, RADIUS, TOUCH_TARGET } from '../../theme/spacing';
 import { selectAllWords, selectWord, type Word, type WordRange } from './wordRange';
@@ -19,13 +20,15 @@ interface TextComposerProps {
 export function TextComposer({ words, range, onChange }: TextComposerProps): ReactNode {
   const { palette } = useAppearance();
   const isWholeText = range.firstIndex === 0 && range.lastIndex === words.length - 1;
+  const instruction = range.isAwaitingEnd
+    ? 'Now tap the last word you want.'
+    : 'To share a part, tap its first word, then its last.';
+  useAnnouncement(instruction);
 
   return (
     <View style={layout.stack}>
-      <ThemedText variant="callout" tone="secondaryText" aria-live="polite" isCentered>
-        {range.isAwaitingEnd
-          ? 'Now tap the last word you want.'
-          : 'To share a part, tap its first word, then its last.'}
+      <ThemedText variant="callout" tone="secondaryText" isCentered>
+        {instruction}
       </ThemedText>
       <Surface style={styles.words}>
         {words.map((word, index) => {

@@ -5,6 +5,7 @@ import { Sheet } from '../../components/Sheet';
 import { SheetActions } from '../../components/SheetActions';
 import { TextField } from '../../components/TextField';
 import { ThemedText } from '../../components/ThemedText';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useCalendar } from '../../contexts/CalendarContext';
 import { useDialog } from '../../contexts/DialogContext';
 import { useStore } from '../../contexts/StoreContext';
@@ -24,6 +25,7 @@ export function StepSheet({ draft }: { draft: StepDraft }): ReactNode {
   const length = getStepLength(draft.text);
   const excessLength = length - MAX_STEP_LENGTH;
   const isRemoval = length === 0 && savedStep !== '';
+  useAnnouncement(excessLength > 0 ? 'Your step is too long' : null);
 
   function cancelEditing(): void {
     const discard = (): void => store.update(discardStepDraft);
@@ -62,7 +64,7 @@ export function StepSheet({ draft }: { draft: StepDraft }): ReactNode {
         autoFocus
       />
       <View style={[layout.row, styles.status]}>
-        <ThemedText variant="caption" tone="destructive" aria-live="polite" style={layout.fill}>
+        <ThemedText variant="caption" tone="destructive" style={layout.fill}>
           {excessLength > 0 && `${formatCount(excessLength, 'character')} too long`}
         </ThemedText>
         <ThemedText variant="caption" tone={excessLength > 0 ? 'destructive' : 'secondaryText'}>
