@@ -11,6 +11,8 @@ export interface DevState {
   /** Replaces fields of the device's region. */
   region: Partial<Region>;
   storageFailure: 'none' | 'reads' | 'writes';
+  /** Its reads never answer, which holds the app in a loading state. */
+  stalledService: 'none' | 'storage' | 'store';
   store: Partial<FakeStoreState>;
   /** Browser only. A phone uses its own notifications. */
   notifier: Partial<FakeNotifierState>;
@@ -27,10 +29,19 @@ const DEFAULT_STATE: DevState = {
   clockOffsetMs: 0,
   region: {},
   storageFailure: 'none',
+  stalledService: 'none',
   store: {},
   notifier: {},
   isCaptureFailing: false,
 };
+
+/** Never settles while `service` is the stalled one. */
+export async function waitIfStalled(
+  devState: DevStateStore,
+  service: DevState['stalledService'],
+): Promise<void> {
+  if (devState.getValue().stalledService === service) await new Promise(() => undefined);
+}
 
 export async function openDevState(storage: KeyValueStorage): Promise<DevStateStore> {
   const storedState: Partial<DevState> = JSON.parse((await storage.getItem(DEV_STATE_KEY)) ?? '{}');

@@ -1,18 +1,20 @@
-import type { ChangeEvent, CSSProperties } from 'react';
+import { useState, type ChangeEvent, type CSSProperties } from 'react';
 
 import type { TimePickerProps } from '../../src/services/types';
 import { formatTime } from '../../src/utils/format';
 
-const inputStyle: CSSProperties = {
-  alignSelf: 'center',
-  padding: '10px 18px',
-  border: 'none',
-  borderRadius: 14,
-  background: 'transparent',
-  font: '28px system-ui, sans-serif',
-};
+/** Anchors the browser's picker below the app's button. */
+const inputStyle: CSSProperties = { position: 'absolute', bottom: 0, height: 0, opacity: 0 };
 
-export function TimePicker({ time, colorScheme, onChange }: TimePickerProps): React.JSX.Element {
+/** Like Android's picker: the app's button opens a dialog. */
+export function TimePicker({
+  time,
+  colorScheme,
+  onChange,
+  renderButton,
+}: TimePickerProps): React.JSX.Element {
+  const [input, setInput] = useState<HTMLInputElement | null>(null);
+
   function handleChange(event: ChangeEvent<HTMLInputElement>): void {
     // The value is null while a field of the input is blank.
     const date = event.target.valueAsDate;
@@ -20,12 +22,16 @@ export function TimePicker({ time, colorScheme, onChange }: TimePickerProps): Re
   }
 
   return (
-    <input
-      type="time"
-      aria-label="Time picker"
-      value={formatTime(time.hour * 60 + time.minute, true)}
-      onChange={handleChange}
-      style={{ ...inputStyle, colorScheme }}
-    />
+    <>
+      {renderButton(() => input?.showPicker())}
+      <input
+        ref={setInput}
+        type="time"
+        aria-label="Time picker"
+        value={formatTime(time.hour * 60 + time.minute, true)}
+        onChange={handleChange}
+        style={{ ...inputStyle, colorScheme }}
+      />
+    </>
   );
 }

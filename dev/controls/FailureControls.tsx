@@ -3,7 +3,7 @@ import { useObservable } from '../observable';
 import { Choice, Section } from './primitives';
 
 export function FailureControls({ devState }: DevEnvironment): React.JSX.Element {
-  const { storageFailure, isCaptureFailing } = useObservable(devState);
+  const { storageFailure, stalledService, isCaptureFailing } = useObservable(devState);
 
   return (
     <Section title="Failures">
@@ -12,6 +12,12 @@ export function FailureControls({ devState }: DevEnvironment): React.JSX.Element
         options={['none', 'reads', 'writes']}
         value={storageFailure}
         onChange={(option) => void devState.update({ storageFailure: option })}
+      />
+      <Choice
+        label="No answer from"
+        options={['none', 'storage', 'store']}
+        value={stalledService}
+        onChange={(option) => void devState.update({ stalledService: option })}
       />
       <Choice
         label="Image capture"

@@ -1,5 +1,5 @@
 import type { Clock } from '../../src/services/types';
-import type { DevStateStore } from '../devState';
+import { waitIfStalled, type DevStateStore } from '../devState';
 import { createFakeBilling, type FakeBilling } from '../fakes/billing';
 
 /** The fake store, with its state kept in `devState` so that it survives a restart. */
@@ -28,6 +28,7 @@ export function createDevBilling(clock: Clock, devState: DevStateStore): FakeBil
 
   return {
     ...billing,
+    getProducts: () => waitIfStalled(devState, 'store').then(billing.getProducts),
     purchase: (productId) => billing.purchase(productId).finally(saveState),
     setOffline: saveAfter(billing.setOffline),
     setPurchaseOutcome: saveAfter(billing.setPurchaseOutcome),

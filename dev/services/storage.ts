@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '../../src/services/types';
-import { DEV_STATE_KEY, type DevState, type DevStateStore } from '../devState';
+import { DEV_STATE_KEY, waitIfStalled, type DevState, type DevStateStore } from '../devState';
 
 export interface DevStorage extends KeyValueStorage {
   /** Replaces all of the app's keys. The app's writes are ignored from then until a restart. */
@@ -22,6 +22,7 @@ export function createDevStorage(storage: KeyValueStorage, devState: DevStateSto
   return {
     async getAllKeys() {
       throwIfFailing('reads');
+      await waitIfStalled(devState, 'storage');
       return listAppKeys();
     },
     async getItem(key) {
