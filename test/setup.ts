@@ -1,3 +1,21 @@
-import { setUpTests } from 'react-native-reanimated';
+import { format } from 'node:util';
 
-setUpTests();
+const ALLOWED_LIBRARY_WARNINGS = [
+  // @react-navigation/stack reads this export of React Native for its transitions.
+  "InteractionManager has been deprecated and will be removed in a future release. Please refactor long tasks into smaller ones, and  use 'requestIdleCallback' instead.",
+];
+
+// Collected, not thrown: React and promise handlers would catch an error thrown from the console.
+const consoleMessages: string[] = [];
+
+for (const level of ['error', 'warn'] as const) {
+  console[level] = (...values: unknown[]) => {
+    const message = format(...values);
+    if (!ALLOWED_LIBRARY_WARNINGS.includes(message)) consoleMessages.push(`${level}: ${message}`);
+  };
+}
+
+afterEach(() => {
+  const messages = consoleMessages.splice(0);
+  if (messages.length > 0) throw new Error(`Unexpected console output:\n${messages.join('\n')}`);
+});
