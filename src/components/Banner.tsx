@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../contexts/AppearanceContext';
 import type { IconName } from '../theme/icons';
 import { GAP, layout } from '../theme/spacing';
+import { MAX_FONT_SCALE } from '../theme/typography';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Surface } from './Surface';
@@ -31,9 +32,15 @@ export function Banner({ icon, tone, title, message, actions = [] }: BannerProps
     >
       <Icon name={icon} size={22} color={palette[tone]} />
       <View style={[layout.fill, styles.content]}>
-        <ThemedText variant="bodyStrong">{title}</ThemedText>
+        <ThemedText variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE.row}>
+          {title}
+        </ThemedText>
         {message && (
-          <ThemedText variant="callout" tone="secondaryText">
+          <ThemedText
+            variant="callout"
+            tone="secondaryText"
+            maxFontSizeMultiplier={MAX_FONT_SCALE.row}
+          >
             {message}
           </ThemedText>
         )}

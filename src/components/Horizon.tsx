@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppearance } from '../contexts/AppearanceContext';
@@ -21,7 +21,7 @@ export function Horizon({ color, children }: { color: string; children: ReactNod
     <View
       style={{ paddingTop: HORIZON.arcHeight * scale, paddingBottom: insets.bottom + GAP.medium }}
     >
-      <View style={[layout.decoration, styles.artwork, { top: -HORIZON.glowHeight * scale }]}>
+      <View style={[layout.clippedDecoration, { top: -HORIZON.glowHeight * scale }]}>
         <CrossFade color={color} renderLayer={(glow) => <HorizonGlow color={glow} {...size} />} />
         <View style={layout.decoration}>
           <HorizonGround palette={palette} {...size} />
@@ -31,5 +31,3 @@ export function Horizon({ color, children }: { color: string; children: ReactNod
     </View>
   );
 }
-
-const styles = StyleSheet.create({ artwork: { overflow: 'hidden' } });

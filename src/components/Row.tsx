@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../contexts/AppearanceContext';
 import type { IconName } from '../theme/icons';
 import { layout } from '../theme/spacing';
+import { MAX_FONT_SCALE } from '../theme/typography';
 import { Icon } from './Icon';
 import { SwitchTrack } from './SwitchTrack';
 import { ThemedText, type TextTone } from './ThemedText';
@@ -12,6 +13,8 @@ import { Touchable } from './Touchable';
 interface RowContentProps {
   title: string;
   description?: string;
+  /** Beside the title, or below it when both do not fit. */
+  value?: string;
   icon: IconName;
   iconColor?: string;
   tone?: TextTone;
@@ -20,6 +23,7 @@ interface RowContentProps {
 export function RowContent({
   title,
   description,
+  value,
   icon,
   iconColor,
   tone = 'text',
@@ -29,9 +33,26 @@ export function RowContent({
     <View style={styles.content}>
       <Icon name={icon} color={iconColor ?? palette[tone]} />
       <View style={layout.fill}>
-        <ThemedText tone={tone}>{title}</ThemedText>
+        <View style={styles.titleLine}>
+          <ThemedText tone={tone} maxFontSizeMultiplier={MAX_FONT_SCALE.row}>
+            {title}
+          </ThemedText>
+          {value && (
+            <ThemedText
+              variant="caption"
+              tone="secondaryText"
+              maxFontSizeMultiplier={MAX_FONT_SCALE.row}
+            >
+              {value}
+            </ThemedText>
+          )}
+        </View>
         {description && (
-          <ThemedText variant="caption" tone="secondaryText">
+          <ThemedText
+            variant="caption"
+            tone="secondaryText"
+            maxFontSizeMultiplier={MAX_FONT_SCALE.row}
+          >
             {description}
           </ThemedText>
         )}
@@ -41,26 +62,20 @@ export function RowContent({
 }
 
 interface LinkRowProps extends RowContentProps {
-  value?: string;
   onPress: () => void;
 }
 
-export function LinkRow({ value, onPress, ...content }: LinkRowProps): ReactNode {
+export function LinkRow({ onPress, ...content }: LinkRowProps): ReactNode {
   const { palette } = useAppearance();
   return (
     <Touchable
       label={content.title}
-      aria-valuetext={value}
+      aria-valuetext={content.value}
       accessibilityHint={content.description}
       onPress={onPress}
       style={layout.row}
     >
       <RowContent {...content} />
-      {value && (
-        <ThemedText variant="caption" tone="secondaryText" isCompact>
-          {value}
-        </ThemedText>
-      )}
       <Icon name="chevron-right" size={18} color={palette.secondaryText} />
     </Touchable>
   );
@@ -91,6 +106,13 @@ export function ChoiceRow({ role, isChecked, onPress, ...content }: ChoiceRowPro
 }
 
 const styles = StyleSheet.create({
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
   content: {
     flex: 1,
     minHeight: 56,

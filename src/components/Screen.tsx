@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppearance } from '../contexts/AppearanceContext';
-import { GAP } from '../theme/spacing';
+import { GAP, layout } from '../theme/spacing';
 import { Backdrop } from './artwork/Backdrop';
 import { Planet } from './artwork/Planet';
 import { Stars } from './artwork/Stars';
@@ -21,14 +21,17 @@ export function Screen({ hasCornerPlanet, overlay, children }: ScreenProps): Rea
   const topPadding = useSafeAreaInsets().top + GAP.small;
   return (
     <OverlayHost overlay={overlay}>
-      <View style={styles.screen}>
+      <View style={layout.fill}>
         <Backdrop palette={palette} />
         <View style={{ height: topPadding }}>
           <Stars color={palette.star} count={Math.round(topPadding / 5)} />
         </View>
         {hasCornerPlanet && (
-          <View style={[styles.cornerPlanet, { top: topPadding - 104 }]}>
-            <Planet color={palette.accentGlow} size={170} />
+          <View style={layout.clippedDecoration}>
+            {' '}
+            <View style={[styles.cornerPlanet, { top: topPadding - 118 }]}>
+              <Planet color={palette.accentGlow} size={170} />
+            </View>
           </View>
         )}
         {children}
@@ -38,6 +41,5 @@ export function Screen({ hasCornerPlanet, overlay, children }: ScreenProps): Rea
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, overflow: 'hidden' },
-  cornerPlanet: { position: 'absolute', right: -68, pointerEvents: 'none' },
+  cornerPlanet: { position: 'absolute', right: -68 },
 });

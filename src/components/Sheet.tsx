@@ -18,7 +18,7 @@ interface SheetProps {
   isDialog?: boolean;
   /** Runs for the back button, a tap outside and the screen reader's escape gesture. */
   onClose: () => void;
-  /** Stays visible while `children` scroll. */
+  /** Stays visible while `children` scroll, above the keyboard too. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -74,7 +74,7 @@ export function Sheet({ title, isDialog, onClose, footer, children }: SheetProps
               </ThemedText>
               {children}
             </ScrollView>
-            {footer && <View style={[layout.row, styles.footer]}>{footer}</View>}
+            {footer && <View style={styles.footer}>{footer}</View>}
           </Entrance>
         </View>
       </KeyboardAvoidingView>
@@ -90,10 +90,10 @@ const styles = StyleSheet.create({
     maxWidth: MAX_COLUMN_WIDTH,
     flexShrink: 1,
     paddingVertical: GUTTER,
-    gap: GAP.large,
+    gap: GAP.medium,
     borderRadius: RADIUS.hero,
   },
   dialog: { maxWidth: 350 },
   content: { paddingHorizontal: GUTTER, gap: GAP.medium },
-  footer: { paddingHorizontal: GUTTER },
+  footer: { paddingHorizontal: GUTTER, gap: GAP.small },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { GAP } from '../theme/spacing';
+import { GAP, layout } from '../theme/spacing';
 import { Button } from './Button';
 
 interface SheetActionsProps {
@@ -18,10 +18,10 @@ interface SheetActionsProps {
 /** The footer of a `Sheet`: a closing button, and beside it an optional confirming one. */
 export function SheetActions({ closeLabel, onClose, confirmation }: SheetActionsProps): ReactNode {
   if (!confirmation) {
-    return <Button label={closeLabel ?? 'OK'} onPress={onClose} style={styles.button} />;
+    return <Button label={closeLabel ?? 'OK'} onPress={onClose} style={styles.actions} />;
   }
   return (
-    <>
+    <View style={[layout.row, styles.actions]}>
       <Button
         label={closeLabel ?? 'Cancel'}
         variant="plain"
@@ -35,8 +35,11 @@ export function SheetActions({ closeLabel, onClose, confirmation }: SheetActions
         onPress={confirmation.onConfirm}
         style={styles.button}
       />
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1, paddingHorizontal: GAP.small } });
+const styles = StyleSheet.create({
+  actions: { marginTop: GAP.tiny },
+  button: { flex: 1, paddingHorizontal: GAP.small },
+});

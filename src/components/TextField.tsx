@@ -43,7 +43,7 @@ export function TextField({
         placeholderTextColor={palette.secondaryText}
         selectionColor={palette.accent}
         keyboardAppearance={palette.scheme}
-        maxFontSizeMultiplier={MAX_FONT_SCALE.content}
+        maxFontSizeMultiplier={inputProps.multiline ? MAX_FONT_SCALE.row : MAX_FONT_SCALE.control}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[
@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 116, maxHeight: 150, paddingVertical: 10, textAlignVertical: 'top' },
+  multiline: { minHeight: 100, maxHeight: 150, paddingVertical: 10, textAlignVertical: 'top' },
 });

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '../contexts/AppearanceContext';
 import { ToastContext, type ShowToast, type ToastAction } from '../contexts/ToastContext';
 import { GAP, GUTTER, layout, MAX_COLUMN_WIDTH, RADIUS } from '../theme/spacing';
+import { MAX_FONT_SCALE } from '../theme/typography';
 import { Button } from './Button';
 import { Entrance } from './Entrance';
 import { ThemedText } from './ThemedText';
@@ -37,7 +38,11 @@ function ToastView({ toast, onClose }: { toast: Toast; onClose: () => void }): R
         { marginBottom: insets.bottom + BOTTOM_OFFSET, pointerEvents: action ? 'auto' : 'none' },
       ]}
     >
-      <ThemedText variant="callout" style={styles.message}>
+      <ThemedText
+        variant="callout"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.row}
+        style={styles.message}
+      >
         {message}
       </ThemedText>
       {action && (
@@ -85,7 +90,7 @@ const styles = StyleSheet.create({
   frame: {
     alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingHorizontal: GUTTER + GAP.medium,
+    paddingHorizontal: GUTTER,
     pointerEvents: 'box-none',
   },
   toast: {
@@ -94,5 +99,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.hero,
     borderWidth: 1,
   },
-  message: { flexShrink: 1, paddingVertical: 14, paddingHorizontal: GAP.medium },
+  message: { flexShrink: 1, paddingVertical: 14, paddingHorizontal: 10 },
 });

@@ -56,18 +56,21 @@ export function PremiumScreen(): ReactNode {
               disabled={activeRequest === 'purchase'}
               onPress={purchase.restore}
             />
-            <Button
-              label="Terms"
-              variant="plain"
-              isSmall
-              onPress={() => navigation.navigate('Legal', { textId: 'terms' })}
-            />
-            <Button
-              label="Privacy"
-              variant="plain"
-              isSmall
-              onPress={() => navigation.navigate('Legal', { textId: 'privacy' })}
-            />
+            <View style={styles.links}>
+              {' '}
+              <Button
+                label="Terms"
+                variant="plain"
+                isSmall
+                onPress={() => navigation.navigate('Legal', { textId: 'terms' })}
+              />
+              <Button
+                label="Privacy"
+                variant="plain"
+                isSmall
+                onPress={() => navigation.navigate('Legal', { textId: 'privacy' })}
+              />
+            </View>
           </View>
         </View>
       </ScrollBody>

@@ -7,6 +7,16 @@ export const TOUCH_TARGET = 44;
 export const BUTTON_HEIGHT = 54;
 export const MAX_COLUMN_WIDTH = 560;
 
+/** Covers the parent and takes no touches. */
+const DECORATION = {
+  position: 'absolute',
+  top: 0,
+  right: 0,
+  bottom: 0,
+  left: 0,
+  pointerEvents: 'none',
+} as const;
+
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
@@ -21,6 +31,6 @@ export const layout = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: GUTTER,
   },
-  /** Covers the parent and takes no touches. */
-  decoration: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
+  decoration: DECORATION,
+  clippedDecoration: { ...DECORATION, overflow: 'hidden' },
 });

@@ -38,8 +38,11 @@ const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
-/** The limits on the system font scale: for running text, and for text in a fixed-size control. */
-export const MAX_FONT_SCALE = { content: 2, control: 1.25 } as const;
+/**
+ * The limits on the system font scale: for running text, for text that shares a row with an icon
+ * or a switch, and for text in a control of fixed size.
+ */
+export const MAX_FONT_SCALE = { content: 2, row: 1.4, control: 1.25 } as const;
 
 export const SIZE_FACTORS: Record<Settings['fontSize'], number> = { S: 0.92, M: 1, L: 1.12 };
 

@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
@@ -26,10 +26,13 @@ import { useReflectionTimer } from './useReflectionTimer';
 /** Layout rounding can make the text appear a point taller than its viewport. */
 const OVERFLOW_TOLERANCE = 2;
 
+/** Below this height, divided by the font scale, the note follows the text so as not to crop it. */
+const PINNED_NOTE_MIN_HEIGHT = 780;
+
 interface CardStageProps {
   display: Display;
   view: CardView | undefined;
-  /** Shown between the card and the horizon. */
+  /** Shown below the card. */
   note: ReactNode;
   links: FeedLinks;
   onNextCard: () => void;
@@ -55,6 +58,13 @@ export function CardStage({ display, view, note, links, onNextCard }: CardStageP
   const [viewportHeight, setViewportHeight] = useState(0);
   const [textHeight, setTextHeight] = useState(0);
   const isOverflowing = textHeight > viewportHeight + OVERFLOW_TOLERANCE;
+  const scrollView = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (isOverflowing) scrollView.current?.flashScrollIndicators();
+  }, [isOverflowing, origin]);
+
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const isNoteInline = windowHeight / fontScale < PINNED_NOTE_MIN_HEIGHT;
 
   function rateCard(rating: Rating): void {
     store.update((data) => rateView(data, origin, card, rating, getTimestamp().localDate));
@@ -69,6 +79,7 @@ export function CardStage({ display, view, note, links, onNextCard }: CardStageP
             <Animated.View style={[layout.shrink, cardStyle]}>
               <ScrollView
                 key={origin.id}
+                ref={scrollView}
                 scrollEnabled={isOverflowing}
                 persistentScrollbar
                 onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
@@ -78,10 +89,11 @@ export function CardStage({ display, view, note, links, onNextCard }: CardStageP
                   <CardLabel card={card} showsType />
                   <CardText text={card.text} isCentered />
                 </Entrance>
+                {isNoteInline && note}
               </ScrollView>
             </Animated.View>
           </View>
-          {note}
+          {!isNoteInline && note}
           <View style={[layout.centered, styles.nextCard]}>
             {timer.isFinished && (
               <Entrance>

@@ -29,7 +29,7 @@ function DailyLimitNote({ onDismiss }: { onDismiss: () => void }): ReactNode {
           {DAILY_LIMIT_TITLE}
         </ThemedText>
         <ThemedText variant="caption" tone="secondaryText" isCompact>
-          Stay if you like. The cards will keep.
+          The cards will keep.
         </ThemedText>
       </View>
       <IconButton label="Dismiss" icon="x" size={18} onPress={onDismiss} />

@@ -52,7 +52,7 @@ export function SituationControl({ situation, onOpen, onClear }: SituationContro
 }
 
 const styles = StyleSheet.create({
-  pill: { flexShrink: 1, flexDirection: 'row', borderRadius: RADIUS.pill },
+  pill: { maxWidth: '58%', flexDirection: 'row', borderRadius: RADIUS.pill },
   name: { flexShrink: 1, minWidth: TOUCH_TARGET, justifyContent: 'center', paddingLeft: 14 },
   clear: { width: TOUCH_TARGET, height: TOUCH_TARGET },
 });

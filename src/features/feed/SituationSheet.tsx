@@ -10,7 +10,6 @@ import { useUserData } from '../../contexts/useUserData';
 import { getThemeName } from '../../data/themes';
 import { getThemeColor } from '../../theme/colors';
 import { THEME_ICONS } from '../../theme/icons';
-import { layout } from '../../theme/spacing';
 import { listSituationThemeIds, SITUATIONS, type Situation } from './situations';
 
 interface SituationSheetProps {
@@ -26,7 +25,7 @@ export function SituationSheet({ selected, onSelect, onClose }: SituationSheetPr
     <Sheet
       title="How is it right now?"
       onClose={onClose}
-      footer={<Button label="Cancel" variant="secondary" onPress={onClose} style={layout.fill} />}
+      footer={<Button label="Cancel" variant="secondary" onPress={onClose} />}
     >
       <ThemedText variant="callout" tone="secondaryText">
         Your cards will stay close to it, just for this visit.

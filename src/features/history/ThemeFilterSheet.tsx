@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
-import { layout } from '../../theme/spacing';
 import { ThemeGrid } from '../themes/ThemeGrid';
 import type { HistoryFilter } from './historyFilter';
 
@@ -17,7 +16,7 @@ export function ThemeFilterSheet({ filter, onChange, onClose }: ThemeFilterSheet
     <Sheet
       title="Show one theme"
       onClose={onClose}
-      footer={<Button label="Cancel" variant="secondary" onPress={onClose} style={layout.fill} />}
+      footer={<Button label="Cancel" variant="secondary" onPress={onClose} />}
     >
       <ThemeGrid
         role="radio"

@@ -40,7 +40,7 @@ export function PremiumBenefits({ title }: { title: string }): ReactNode {
     {
       icon: 'layers',
       title: `All ${formatNumber(CARDS.length)} cards`,
-      description: `The full library in every theme, up from ${formatNumber(freeCount)}`,
+      description: `The whole library, up from ${formatNumber(freeCount)}`,
     },
     {
       icon: 'bell',
@@ -50,7 +50,7 @@ export function PremiumBenefits({ title }: { title: string }): ReactNode {
     {
       icon: 'lock',
       title: 'Just as private',
-      description: 'No account. Your history stays on this phone',
+      description: 'No account. Your data stays here',
     },
   ] as const;
 

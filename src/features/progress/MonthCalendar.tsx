@@ -120,8 +120,8 @@ const styles = StyleSheet.create({
   grid: { gap: GAP.tiny },
   week: { flexDirection: 'row' },
   day: {
-    width: 35,
-    height: 35,
+    width: 33,
+    height: 33,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
     borderColor: 'transparent',

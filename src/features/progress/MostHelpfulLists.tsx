@@ -51,10 +51,10 @@ export function MostHelpfulLists({
           <RowGroup>
             {themes.map(({ themeId, helpfulCount }) => (
               <View key={themeId} accessible style={layout.row}>
-                <RowContent {...getThemeRowProps(themeId, palette)} />
-                <ThemedText variant="caption" tone="secondaryText" isCompact>
-                  {`${formatCount(helpfulCount, 'card')} helped`}
-                </ThemedText>
+                <RowContent
+                  value={`${formatCount(helpfulCount, 'card')} helped`}
+                  {...getThemeRowProps(themeId, palette)}
+                />
               </View>
             ))}
           </RowGroup>

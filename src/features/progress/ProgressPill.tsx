@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { getSurfaceStyle } from '../../components/Surface';
@@ -13,9 +13,14 @@ import { useStreakStatus } from './useStreakStatus';
 import { XpAward } from './XpAward';
 
 const WELCOME_TEXT = 'Welcome back';
+const NO_BREAK_SPACE = '\u00A0';
+
+/** Below this width, divided by the font scale, the text needs the icon's room. */
+const ICON_MIN_WIDTH = 360;
 
 export function ProgressPill({ onPress }: { onPress: () => void }): ReactNode {
   const { palette } = useAppearance();
+  const { width, fontScale } = useWindowDimensions();
   const { dayCount, isReturning } = useStreakStatus();
   const xp = useUserData((data) => data.progress.xp);
 
@@ -32,7 +37,7 @@ export function ProgressPill({ onPress }: { onPress: () => void }): ReactNode {
         onPress={onPress}
         style={[layout.row, styles.pill, getSurfaceStyle(palette)]}
       >
-        <Icon name="moon" size={16} />
+        {width / fontScale >= ICON_MIN_WIDTH && <Icon name="moon" size={16} />}
         <View style={layout.shrink}>
           {isReturning && (
             <ThemedText variant="captionStrong" isCompact>
@@ -40,7 +45,7 @@ export function ProgressPill({ onPress }: { onPress: () => void }): ReactNode {
             </ThemedText>
           )}
           <ThemedText variant={isReturning ? 'caption' : 'control'} isCompact>
-            {dayCount > 0 ? `${daysText} · ${xpText}` : xpText}
+            {dayCount > 0 ? `${daysText} · ${xpText.replace(' ', NO_BREAK_SPACE)}` : xpText}
           </ThemedText>
         </View>
       </Touchable>

@@ -27,15 +27,34 @@ export function EraseDialog({ onClose, onOpenBackup }: EraseDialogProps): ReactN
       isDialog
       onClose={onClose}
       footer={
-        <SheetActions
-          onClose={onClose}
-          confirmation={{
-            label: 'Erase',
-            isDestructive: true,
-            isDisabled: !isConfirmed,
-            onConfirm: eraseAllData,
-          }}
-        />
+        <>
+          <ThemedText
+            variant="captionStrong"
+            isCompact
+            tone={hasWrongCase ? 'destructive' : 'text'}
+          >
+            {hasWrongCase ? 'Type ERASE in capital letters' : 'Type ERASE to confirm'}
+          </ThemedText>
+          <TextField
+            label="Type ERASE to confirm"
+            value={text}
+            onChangeText={setText}
+            isInvalid={hasWrongCase}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            autoComplete="off"
+            returnKeyType="done"
+          />
+          <SheetActions
+            onClose={onClose}
+            confirmation={{
+              label: 'Erase',
+              isDestructive: true,
+              isDisabled: !isConfirmed,
+              onConfirm: eraseAllData,
+            }}
+          />
+        </>
       }
     >
       <ThemedText variant="callout" tone="secondaryText">
@@ -51,19 +70,6 @@ export function EraseDialog({ onClose, onOpenBackup }: EraseDialogProps): ReactN
           onPress={onOpenBackup}
         />
       )}
-      <ThemedText variant="captionStrong" tone={hasWrongCase ? 'destructive' : 'text'}>
-        {hasWrongCase ? 'Type ERASE in capital letters' : 'Type ERASE to confirm'}
-      </ThemedText>
-      <TextField
-        label="Type ERASE to confirm"
-        value={text}
-        onChangeText={setText}
-        isInvalid={hasWrongCase}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        autoComplete="off"
-        returnKeyType="done"
-      />
     </Sheet>
   );
 }

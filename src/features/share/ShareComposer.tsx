@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -34,9 +34,9 @@ export function ShareComposer({ card }: { card: Card }): ReactNode {
   const isImage = mode === 'image';
 
   return (
-    <View style={styles.composer}>
+    <View style={layout.fill}>
       {/* Laid out at the output size and covered by the screen: Android would upscale the preview. */}
-      <View aria-hidden style={styles.captureSource}>
+      <View aria-hidden style={layout.clippedDecoration}>
         <ShareImage
           ref={fullSizeImage}
           card={card}
@@ -77,8 +77,3 @@ export function ShareComposer({ card }: { card: Card }): ReactNode {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  composer: { flex: 1, overflow: 'hidden' },
-  captureSource: { position: 'absolute', pointerEvents: 'none' },
-});

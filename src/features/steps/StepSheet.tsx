@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Sheet } from '../../components/Sheet';
 import { SheetActions } from '../../components/SheetActions';
@@ -43,15 +43,29 @@ export function StepSheet({ draft }: { draft: StepDraft }): ReactNode {
       title="One small next step"
       onClose={cancelEditing}
       footer={
-        <SheetActions
-          onClose={cancelEditing}
-          confirmation={{
-            label: isRemoval ? 'Remove step' : 'Save',
-            isDestructive: isRemoval,
-            isDisabled: excessLength > 0 || (length === 0 && !isRemoval),
-            onConfirm: () => store.update((data) => saveStepDraft(data, getTimestamp())),
-          }}
-        />
+        <>
+          <View style={layout.row}>
+            <ThemedText variant="caption" isCompact tone="destructive" style={layout.fill}>
+              {excessLength > 0 && `${formatCount(excessLength, 'character')} too long`}
+            </ThemedText>
+            <ThemedText
+              variant="caption"
+              isCompact
+              tone={excessLength > 0 ? 'destructive' : 'secondaryText'}
+            >
+              {`${length} / ${MAX_STEP_LENGTH}`}
+            </ThemedText>
+          </View>
+          <SheetActions
+            onClose={cancelEditing}
+            confirmation={{
+              label: isRemoval ? 'Remove step' : 'Save',
+              isDestructive: isRemoval,
+              isDisabled: excessLength > 0 || (length === 0 && !isRemoval),
+              onConfirm: () => store.update((data) => saveStepDraft(data, getTimestamp())),
+            }}
+          />
+        </>
       }
     >
       <TextField
@@ -63,16 +77,6 @@ export function StepSheet({ draft }: { draft: StepDraft }): ReactNode {
         multiline
         autoFocus
       />
-      <View style={[layout.row, styles.status]}>
-        <ThemedText variant="caption" tone="destructive" style={layout.fill}>
-          {excessLength > 0 && `${formatCount(excessLength, 'character')} too long`}
-        </ThemedText>
-        <ThemedText variant="caption" tone={excessLength > 0 ? 'destructive' : 'secondaryText'}>
-          {`${length} / ${MAX_STEP_LENGTH}`}
-        </ThemedText>
-      </View>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ status: { marginTop: -6 } });

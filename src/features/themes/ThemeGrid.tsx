@@ -11,7 +11,7 @@ import { MAX_FONT_SCALE, SIZE_FACTORS } from '../../theme/typography';
 import { getThemeRowProps } from './themeRow';
 
 /** The width that the longest theme name needs at text size M. Narrower grids get one column. */
-const MIN_OPTION_WIDTH = 155;
+const MIN_OPTION_WIDTH = 150;
 
 interface ThemeGridProps {
   role: 'checkbox' | 'radio';

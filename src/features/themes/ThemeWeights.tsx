@@ -53,6 +53,6 @@ export function ThemeWeights(): ReactNode {
 const styles = StyleSheet.create({
   list: { paddingVertical: GAP.small },
   row: { minHeight: TOUCH_TARGET },
-  bar: { width: '26%' },
-  weight: { width: 36, textAlign: 'right' },
+  bar: { width: '24%' },
+  weight: { width: 42, textAlign: 'right' },
 });
