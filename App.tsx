@@ -17,7 +17,7 @@ import type { Services } from './src/services/types';
 import { FONT_ASSETS } from './src/theme/fontAssets';
 
 export function App({ services }: { services: Services }): ReactNode {
-  const { state, notice, actions } = useSession(services);
+  const { state, notice, eraseCount, actions } = useSession(services);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   // After a font error the app runs with the system font.
   const canDrawText = areFontsLoaded || fontError !== null;
@@ -35,7 +35,8 @@ export function App({ services }: { services: Services }): ReactNode {
           <SessionContext value={actions}>
             <AppearanceProvider store={state.store}>
               <ErrorBoundary renderFallback={(retry) => <CrashScreen onRetry={retry} />}>
-                <ToastProvider>
+                {/* The key drops a toast whose Undo refers to erased data. */}
+                <ToastProvider key={eraseCount}>
                   <DialogProvider>
                     <SessionGate state={state} notice={notice} />
                   </DialogProvider>

@@ -7,6 +7,8 @@ export interface SessionActions {
   /** Reads the stored data again. */
   reload: () => void;
   eraseAllData: () => void;
+  /** Marks the current notice as shown. */
+  clearNotice: () => void;
   /** Orders every change of the system schedule, across an erase too. */
   runNotifierTask: SerialQueue;
 }

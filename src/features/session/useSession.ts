@@ -20,6 +20,8 @@ export interface SessionNotice {
 interface Session {
   state: SessionState;
   notice: SessionNotice | null;
+  /** Increases when an erase starts. */
+  eraseCount: number;
   actions: SessionActions;
 }
 
@@ -27,6 +29,7 @@ interface Session {
 export function useSession(services: Services): Session {
   const [state, setState] = useState<SessionState>({ status: 'loading', store: null });
   const [notice, setNotice] = useState<SessionNotice | null>(null);
+  const [eraseCount, setEraseCount] = useState(0);
   const [runNotifierTask] = useState(createSerialQueue);
   const isBusy = useRef(false);
   const { store } = state;
@@ -60,8 +63,10 @@ export function useSession(services: Services): Session {
       if (isBusy.current) return;
       isBusy.current = true;
       setState({ status, store: null });
-      if (status === 'erasing' && !(await eraseAllData(store, services, runNotifierTask))) {
-        setNotice({ kind: 'eraseFailed' });
+      if (status === 'erasing') {
+        setEraseCount((count) => count + 1);
+        const isErased = await eraseAllData(store, services, runNotifierTask);
+        if (!isErased) setNotice({ kind: 'eraseFailed' });
       }
       setState(await openStore());
       isBusy.current = false;
@@ -69,9 +74,10 @@ export function useSession(services: Services): Session {
     return {
       reload: () => void reopenStore('loading'),
       eraseAllData: () => void reopenStore('erasing'),
+      clearNotice: () => setNotice(null),
       runNotifierTask,
     };
   }, [services, store, openStore, runNotifierTask]);
 
-  return { state, notice, actions };
+  return { state, notice, eraseCount, actions };
 }

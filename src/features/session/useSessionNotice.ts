@@ -1,15 +1,20 @@
 import { useEffect } from 'react';
 
 import { useDialog } from '../../contexts/DialogContext';
+import { useSessionActions } from '../../contexts/SessionContext';
 import { useToast } from '../../contexts/ToastContext';
 import type { SessionNotice } from './useSession';
 
+/** Shows `notice` and clears it, so that a remount does not show it again. */
 export function useSessionNotice(notice: SessionNotice | null): void {
   const showToast = useToast();
   const showDialog = useDialog();
+  const { clearNotice } = useSessionActions();
 
   useEffect(() => {
-    switch (notice?.kind) {
+    if (!notice) return;
+    clearNotice();
+    switch (notice.kind) {
       case 'writeFailed':
         return showToast('Couldn’t save to this phone. Your change is kept, and we’ll try again.');
       case 'repaired':
@@ -24,5 +29,5 @@ export function useSessionNotice(notice: SessionNotice | null): void {
           message: 'Some data or reminders couldn’t be removed. Please erase again from Settings.',
         });
     }
-  }, [notice, showToast, showDialog]);
+  }, [notice, showToast, showDialog, clearNotice]);
 }
