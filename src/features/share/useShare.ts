@@ -31,10 +31,9 @@ export function useShare(onChooseText: () => void): ShareActions {
 
   async function captureAndShare(view: RefObject<View | null>): Promise<void> {
     // A receiving app can read an image after its sheet closes, so it is deleted only now.
-    const uri = await sharing
-      .deleteTemporaryFiles()
-      .then(() => sharing.captureImage(view))
-      .catch(() => null);
+    // After a failure the next share or launch tries again.
+    await sharing.deleteTemporaryFiles().catch(() => undefined);
+    const uri = await sharing.captureImage(view).catch(() => null);
     if (uri !== null) return sharing.shareImage(uri);
     showDialog({
       title: "Couldn't create image",
