@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useCalendar } from '../../contexts/CalendarContext';
 import { useServices } from '../../contexts/ServicesContext';
@@ -35,9 +35,11 @@ export function useReminderSchedule(): void {
   const { today, timeZone } = useCalendar();
   const scheduleKey = useUserData(getScheduleKey);
   const [retryCount, setRetryCount] = useState(0);
+  const hasHadReminder = useRef(false);
 
   useEffect(() => {
     if (permission === null) return;
+    if (scheduleKey !== '') hasHadReminder.current = true;
     let isCurrent = true;
     let hasFailed = false;
 
@@ -45,8 +47,8 @@ export function useReminderSchedule(): void {
       if (isCurrent) await reconcileReminders(store, services);
     }).catch(() => {
       hasFailed = true;
-      if (isCurrent)
-        showToast('Couldn’t update your reminders. We’ll try again when you come back.');
+      if (!isCurrent || !hasHadReminder.current) return;
+      showToast('Couldn’t update your reminders. We’ll try again when you come back.');
     });
     const unsubscribe = services.lifecycle.subscribeToForeground((isForeground) => {
       if (isForeground && hasFailed) setRetryCount((count) => count + 1);
