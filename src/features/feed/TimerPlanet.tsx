@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Easing, useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { Orbit } from '../../components/artwork/Orbit';
@@ -12,13 +12,14 @@ import { ThemedText } from '../../components/ThemedText';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { getThemeGlow } from '../../theme/colors';
 import { THEME_ICONS } from '../../theme/icons';
-import { layout } from '../../theme/spacing';
+import { GAP, layout } from '../../theme/spacing';
 import { formatCount } from '../../utils/format';
 import type { Stopwatch } from './stopwatch';
 import type { Display } from './useDisplayedCard';
 import type { ReflectionTimer } from './useReflectionTimer';
 
-const SIZE = { minimum: 60, small: 100, maximum: 148 } as const;
+const SIZE = { minimum: 60, small: 100, phone: 148, tablet: 260 } as const;
+const TABLET_MIN_HEIGHT = 1000;
 
 interface TimerOrbitProps {
   size: number;
@@ -53,18 +54,19 @@ export function TimerPlanet({
   timer: ReflectionTimer;
 }): ReactNode {
   const { palette } = useAppearance();
-  const [size, setSize] = useState<number>(SIZE.maximum);
+  const maximumSize = useWindowDimensions().height < TABLET_MIN_HEIGHT ? SIZE.phone : SIZE.tablet;
+  const [size, setSize] = useState<number>(maximumSize);
   const { card, origin, stopwatch } = display;
 
   return (
     <View
       onLayout={({ nativeEvent }) =>
-        setSize(Math.min(SIZE.maximum, Math.floor(nativeEvent.layout.height)))
+        setSize(Math.min(maximumSize, Math.floor(nativeEvent.layout.height)))
       }
-      style={[layout.centered, styles.sky]}
+      style={[layout.centered, styles.sky, { maxHeight: maximumSize + GAP.large }]}
     >
       <View style={[layout.decoration, styles.stars]}>
-        <Stars color={palette.star} count={24} seed={1} />
+        <Stars color={palette.star} count={Math.round(size / 6)} seed={1} />
       </View>
       <CrossFade
         color={getThemeGlow(card.themeId)}
@@ -92,7 +94,7 @@ export function TimerPlanet({
 }
 
 const styles = StyleSheet.create({
-  sky: { flex: 1, minHeight: SIZE.minimum, maxHeight: SIZE.maximum + 16 },
+  sky: { flex: 1, minHeight: SIZE.minimum },
   // Clear of the XP award that floats below the header.
   stars: { top: 36 },
 });

@@ -15,12 +15,13 @@ import { XpAward } from './XpAward';
 const WELCOME_TEXT = 'Welcome back';
 const NO_BREAK_SPACE = '\u00A0';
 
-/** Below this width, divided by the font scale, the text needs the icon's room. */
-const ICON_MIN_WIDTH = 360;
+/** Below this width, divided by the font scale, the pill drops its icon and uses smaller text. */
+const NARROW_WIDTH = 360;
 
 export function ProgressPill({ onPress }: { onPress: () => void }): ReactNode {
   const { palette } = useAppearance();
   const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < NARROW_WIDTH;
   const { dayCount, isReturning } = useStreakStatus();
   const xp = useUserData((data) => data.progress.xp);
 
@@ -37,14 +38,14 @@ export function ProgressPill({ onPress }: { onPress: () => void }): ReactNode {
         onPress={onPress}
         style={[layout.row, styles.pill, getSurfaceStyle(palette)]}
       >
-        {width / fontScale >= ICON_MIN_WIDTH && <Icon name="moon" size={16} />}
+        {!isNarrow && <Icon name="moon" size={16} />}
         <View style={layout.shrink}>
           {isReturning && (
             <ThemedText variant="captionStrong" isCompact>
               {WELCOME_TEXT}
             </ThemedText>
           )}
-          <ThemedText variant={isReturning ? 'caption' : 'control'} isCompact>
+          <ThemedText variant={isReturning || isNarrow ? 'caption' : 'control'} isCompact>
             {dayCount > 0 ? `${daysText} · ${xpText.replace(' ', NO_BREAK_SPACE)}` : xpText}
           </ThemedText>
         </View>
@@ -55,5 +56,5 @@ export function ProgressPill({ onPress }: { onPress: () => void }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  pill: { minHeight: TOUCH_TARGET, paddingHorizontal: 14, borderRadius: RADIUS.pill },
+  pill: { minHeight: TOUCH_TARGET, paddingHorizontal: 13, borderRadius: RADIUS.pill },
 });
