@@ -20,7 +20,7 @@ import {
   listStoredViews,
   queryHistoryRows,
 } from '../support/queries';
-import { launchApp } from '../support/renderApp';
+import { launchApp, type AppOptions } from '../support/renderApp';
 import { STEP_TEXT, STEP_VIEW } from '../support/scenarios';
 
 const VIEWS = [
@@ -30,7 +30,7 @@ const VIEWS = [
   createView('mild', { cardId: 'focus-002', rating: 1 }),
 ];
 
-async function openHistory(options: Parameters<typeof launchApp>[0] = { views: VIEWS }) {
+async function openHistory(options: AppOptions = { views: VIEWS }) {
   await launchApp(options);
   await pressButton('History');
 }

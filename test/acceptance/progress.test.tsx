@@ -32,6 +32,14 @@ describe('the header', () => {
     expect(getProgressHeader()).not.toHaveTextContent(/day/);
   });
 
+  test('counts a view just after midnight for the new day', async () => {
+    await launchApp({ ...THREE_DAY_STREAK, endDate: TODAY, time: `${TODAY}T23:59:55Z` });
+
+    await finishTimer();
+
+    expect(getProgressHeader()).toHaveAccessibleName(/^Streak 4 days/);
+  });
+
   test('has no "Welcome back" for a new user', async () => {
     await launchApp();
     expect(screen.queryByText('Welcome back')).toBeNull();

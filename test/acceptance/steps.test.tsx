@@ -133,6 +133,14 @@ describe('the offer of an earlier step', () => {
     expect(queryOffer()).toHaveTextContent('Your step: Newer');
   });
 
+  test('reaches into the previous month', async () => {
+    const view = { ...STEP_VIEW, localDate: '2027-01-30' };
+
+    await launchApp({ views: [view], time: '2027-02-02T09:00:00Z' });
+
+    expect(queryOffer()).toHaveTextContent(`Your step: ${STEP_TEXT}`);
+  });
+
   test('leaves out a step older than 7 days', async () => {
     await launchApp({ views: [createView('old', { localDate: '2027-01-03', nextStep: 'Old' })] });
 

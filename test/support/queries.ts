@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import type { ReactTestInstance } from 'react-test-renderer';
 
@@ -56,9 +56,13 @@ export function getHistoryRow(cardId: string) {
   return getButton(getRowName(cardId));
 }
 
+/** What the screen reader was asked to speak. Every toast, banner and dialog title is among it. */
+export function listAnnouncements(): string[] {
+  return jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.flat();
+}
+
 export function countAnnouncements(message: string): number {
-  const { calls } = jest.mocked(AccessibilityInfo.announceForAccessibility).mock;
-  return calls.filter(([announced]) => announced === message).length;
+  return listAnnouncements().filter((announced) => announced === message).length;
 }
 
 export function getStoredRecord<Name extends keyof Records>(name: Name): Records[Name] {
@@ -84,4 +88,23 @@ export function getCardOffset(): number {
 export function listHostAncestors(element: ReactTestInstance): ReactTestInstance[] {
   const ancestors = element.parent ? listHostAncestors(element.parent) : [];
   return typeof element.type === 'string' ? [element, ...ancestors] : ancestors;
+}
+
+/** The notifications in the system's schedule. */
+export function listScheduled() {
+  return getServices().notifier.getScheduled();
+}
+
+export function getLayoutStyle({ props }: ReactTestInstance) {
+  return StyleSheet.flatten([props.style, props.contentContainerStyle]);
+}
+
+/** The space on `edge` that the ancestors of `element` reserve, as padding or margin. */
+export function getReservedSpace(element: ReactTestInstance, edge: 'Top' | 'Bottom'): number {
+  return listHostAncestors(element)
+    .map(getLayoutStyle)
+    .reduce(
+      (sum, style) => sum + (style[`padding${edge}`] ?? 0) + (style[`margin${edge}`] ?? 0),
+      0,
+    );
 }

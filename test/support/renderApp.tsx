@@ -44,18 +44,26 @@ export function createAppServices(options: AppOptions = {}): FakeServices {
   return services;
 }
 
+/** A phone reports a string outside `Text` as an error, which the test renderer does not. */
+function assertNoStringOutsideText(): void {
+  const views = screen.UNSAFE_root.findAll((element) => String(element.type) === 'View');
+  const string = views.flatMap((view) => view.children).find((child) => typeof child === 'string');
+  if (string !== undefined) throw new Error(`String "${string}" is rendered outside a Text.`);
+}
+
 /** Runs `action` and then all work that is due, without advancing the clock. */
 export async function runAction(action: () => unknown): Promise<void> {
   await act(async () => void action());
   for (let round = 0; round < FLUSH_ROUND_COUNT; round += 1) {
     await act(() => jest.advanceTimersByTimeAsync(0));
   }
+  assertNoStringOutsideText();
 }
 
 /** Advances in steps, because React defers its renders until the end of each `act`. */
 export async function advanceTime(durationMs: number): Promise<void> {
   for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= TIME_STEP_MS) {
-    await act(async () => jest.advanceTimersByTime(Math.min(remainingMs, TIME_STEP_MS)));
+    await act(() => jest.advanceTimersByTimeAsync(Math.min(remainingMs, TIME_STEP_MS)));
   }
   await runAction(() => undefined);
 }

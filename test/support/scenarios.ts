@@ -1,6 +1,6 @@
 import type { RecordOverrides } from '../../dev/sampleData';
 import type { Settings } from '../../src/storage/records';
-import { createManualRecords, createView } from './builders';
+import { createManualRecords, createReminderAt, createView } from './builders';
 
 /** Records with which each View completes on display. */
 export const TIMER_OFF: RecordOverrides = { settings: { reflectSeconds: 0 } };
@@ -18,3 +18,6 @@ export function createSingleThemeRecords(
   const { themePrefs } = createManualRecords(themeId);
   return { themePrefs, settings: { themeMode: 'manual', ...settings } };
 }
+
+/** Launch options of a user with a surprise reminder at 08:00 on every day. */
+export const DAILY_REMINDER = { records: { reminders: [createReminderAt(8)] } };
