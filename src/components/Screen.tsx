@@ -28,7 +28,6 @@ export function Screen({ hasCornerPlanet, overlay, children }: ScreenProps): Rea
         </View>
         {hasCornerPlanet && (
           <View style={layout.clippedDecoration}>
-            {' '}
             <View style={[styles.cornerPlanet, { top: topPadding - 118 }]}>
               <Planet color={palette.accentGlow} size={170} />
             </View>

@@ -1,20 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GAP, layout } from '../theme/spacing';
 import { IconButton } from './IconButton';
 import { ThemedText } from './ThemedText';
+import { useCloseScreen } from './useCloseScreen';
 
 export function ScreenHeader({ title }: { title: string }): ReactNode {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   return (
     <View style={[layout.column, styles.header]}>
       <IconButton
         label="Back"
         icon="chevron-left"
         size={26}
-        onPress={navigation.goBack}
+        onPress={closeScreen}
         style={styles.backButton}
       />
       <ThemedText role="heading" variant="heading" isCompact style={layout.shrink}>

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -32,7 +32,9 @@ export function FeedScreen(): ReactNode {
     onOpenSettings: () => navigation.navigate('Settings'),
   };
 
-  const situationSheet = isChoosing && (
+  // A reminder can open a screen above the sheet, which must then leave the back button to it.
+  const isFocused = useIsFocused();
+  const situationSheet = isChoosing && isFocused && (
     <SituationSheet
       selected={situation}
       onSelect={(selected) => {

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { InnerScreen } from '../components/InnerScreen';
+import { useCloseScreen } from '../components/useCloseScreen';
 import { useUserData } from '../contexts/useUserData';
 import { ScanFailure } from '../features/history/ScanFailure';
 import { useViewScan } from '../features/history/useViewScan';
@@ -16,6 +17,7 @@ import { layout } from '../theme/spacing';
 
 export function LookBackScreen(): ReactNode {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const hasActiveDay = useUserData((data) => data.activeMonths.length > 0);
   const doneSteps = useViewScan(hasDoneStep);
 
@@ -27,7 +29,7 @@ export function LookBackScreen(): ReactNode {
           title="It starts with one card"
           message="The days you pause, the steps you take and the cards that help will gather here."
         >
-          <Button label="Back to your card" onPress={navigation.goBack} />
+          <Button label="Back to your card" onPress={closeScreen} />
         </EmptyState>
       </InnerScreen>
     );

@@ -7,6 +7,7 @@ import { Button } from '../components/Button';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
 import { ScrollBody } from '../components/ScrollBody';
+import { useCloseScreen } from '../components/useCloseScreen';
 import { useUserData } from '../contexts/useUserData';
 import { PlanPicker } from '../features/premium/PlanPicker';
 import { PremiumBenefits } from '../features/premium/PremiumBenefits';
@@ -17,6 +18,7 @@ import { GAP, layout } from '../theme/spacing';
 
 export function PremiumScreen(): ReactNode {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const isPremium = useUserData((data) => data.entitlement.premium);
   const purchase = usePurchase();
   const { outcome, activeRequest } = purchase;
@@ -27,7 +29,7 @@ export function PremiumScreen(): ReactNode {
   return (
     <Screen>
       <View style={[layout.column, styles.header]}>
-        <IconButton label="Close" icon="x" size={24} onPress={navigation.goBack} />
+        <IconButton label="Close" icon="x" size={24} onPress={closeScreen} />
       </View>
       <ScrollBody
         footer={
@@ -57,7 +59,6 @@ export function PremiumScreen(): ReactNode {
               onPress={purchase.restore}
             />
             <View style={styles.links}>
-              {' '}
               <Button
                 label="Terms"
                 variant="plain"

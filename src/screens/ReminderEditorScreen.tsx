@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '../components/Button';
 import { InnerScreen } from '../components/InnerScreen';
+import { useCloseScreen } from '../components/useCloseScreen';
 import { useDialog } from '../contexts/DialogContext';
 import { useServices } from '../contexts/ServicesContext';
 import { useStore } from '../contexts/StoreContext';
@@ -21,6 +22,7 @@ export function ReminderEditorScreen({
 }: StaticScreenProps<{ reminderId?: string }>): ReactNode {
   const { reminderId } = route.params;
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const store = useStore();
   const showDialog = useDialog();
   const { random } = useServices();
@@ -38,7 +40,7 @@ export function ReminderEditorScreen({
     store.update((data) => saveReminder(data, { ...reminder, enabled, scheduledIds }));
     if (!findReminder(store.getData(), reminder.id)) return navigation.navigate('Premium');
     if (enabled) requestPermission();
-    navigation.goBack();
+    closeScreen();
   }
 
   function confirmDeletion(): void {
@@ -50,7 +52,7 @@ export function ReminderEditorScreen({
         isDestructive: true,
         onConfirm() {
           store.update((data) => deleteReminder(data, reminder.id));
-          navigation.goBack();
+          closeScreen();
         },
       },
     });
