@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { CARDS } from '../../src/data/cardLibrary';
-import { PRODUCT_IDS } from '../../src/services/billing';
+import { Offline, PRODUCT_IDS } from '../../src/services/billing';
 import { pressButton, pressControl, resumeApp, swipeThroughCards } from '../support/actions';
 import { createCardState, listLibraryCards, NOW } from '../support/builders';
 import {
@@ -200,6 +200,16 @@ describe('verification', () => {
     billing.setOffline(true);
 
     await relaunchApp('2029-01-11T09:00:00Z');
+
+    expect(getStoredRecord('entitlement').premium).toBe(true);
+  });
+
+  test('keeps premium when an offline store answers from a stale cache', async () => {
+    const { billing } = await launchApp({ premium: true });
+    billing.expireSubscription();
+    jest.spyOn(billing, 'getProducts').mockRejectedValue(new Offline());
+
+    await resumeApp();
 
     expect(getStoredRecord('entitlement').premium).toBe(true);
   });

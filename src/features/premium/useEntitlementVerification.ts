@@ -6,7 +6,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useStore } from '../../contexts/StoreContext';
 import { useIsForeground } from '../../contexts/useIsForeground';
 import { listEnabledReminders } from '../reminders/reminders';
-import { applyEntitlement } from './entitlement';
+import { applyEntitlement, confirmAnswer } from './entitlement';
 
 /** Asks the store at launch, at each foreground and on its updates, and reports a lapse once. */
 export function useEntitlementVerification(): void {
@@ -24,7 +24,10 @@ export function useEntitlementVerification(): void {
       const requestId = ++newestRequestId;
       const entitlementAtRequest = store.getData().entitlement;
       // An error is not an answer, so the stored entitlement stays.
-      const answer = await billing.getEntitlement().catch(() => null);
+      const answer = await billing
+        .getEntitlement()
+        .then((entitlement) => confirmAnswer(billing, entitlementAtRequest.premium, entitlement))
+        .catch(() => null);
       // A newer request, a purchase or a restore makes this answer stale.
       const isStale =
         requestId !== newestRequestId || store.getData().entitlement !== entitlementAtRequest;

@@ -4,7 +4,7 @@ import { useCalendar } from '../../contexts/CalendarContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useStore } from '../../contexts/StoreContext';
 import type { Product, StoreEntitlement } from '../../services/billing';
-import { applyEntitlement } from './entitlement';
+import { applyEntitlement, confirmAnswer } from './entitlement';
 import { getErrorOutcome, type StoreOutcome } from './storeMessages';
 
 type StoreRequest = 'purchase' | 'restore';
@@ -71,7 +71,8 @@ export function usePurchase(): Purchase {
       }),
     restore: () =>
       void runRequest('restore', async () => {
-        const entitlement = await billing.restore();
+        const isPremium = store.getData().entitlement.premium;
+        const entitlement = await confirmAnswer(billing, isPremium, await billing.restore());
         storeEntitlement(entitlement);
         return entitlement.premium ? 'restored' : 'nothingToRestore';
       }),
