@@ -7,6 +7,23 @@ import { createTimeSlicer } from '../../utils/scheduling';
 import type { Backup, ProgressListener } from './backupFormat';
 import { mergeRecords } from './mergeRecords';
 
+const VIEWS_PER_BATCH = 1000;
+
+async function groupViewsByMonth(views: readonly CardView[]): Promise<Map<LocalMonth, CardView[]>> {
+  const yieldIfDue = createTimeSlicer();
+  const viewsByMonth = new Map<LocalMonth, CardView[]>();
+  for (let offset = 0; offset < views.length; offset += VIEWS_PER_BATCH) {
+    for (const view of views.slice(offset, offset + VIEWS_PER_BATCH)) {
+      const month = getMonth(view.localDate);
+      const monthViews = viewsByMonth.get(month) ?? [];
+      monthViews.push(view);
+      viewsByMonth.set(month, monthViews);
+    }
+    await yieldIfDue();
+  }
+  return viewsByMonth;
+}
+
 /** The rating and step of `restored`, where `local` never had one. */
 function getMissingFields(local: CardView, restored: CardView): Partial<CardView> {
   const { rating, nextStep, stepStatus, stepSavedAt } = restored;
@@ -66,20 +83,13 @@ export async function restoreBackup(
   });
 
   let addedCount = 0;
-  const viewsByMonth = new Map<LocalMonth, CardView[]>();
-  for (const view of backup.views) {
-    const month = getMonth(view.localDate);
-    const monthViews = viewsByMonth.get(month) ?? [];
-    monthViews.push(view);
-    viewsByMonth.set(month, monthViews);
-    if (localViews.has(view.id)) continue;
-    addedCount += 1;
-    countView(view);
-  }
-
+  const viewsByMonth = await groupViewsByMonth(backup.views);
   const yieldIfDue = createTimeSlicer();
   for (const [index, [month, views]] of [...viewsByMonth].entries()) {
     await yieldIfDue();
+    const newViews = views.filter((view) => !localViews.has(view.id));
+    newViews.forEach(countView);
+    addedCount += newViews.length;
     store.update((data) => mergeMonth(data, month, views, localViews));
     await requireFlush(store);
     onProgress(0.25 + (0.75 * (index + 1)) / viewsByMonth.size);
