@@ -1,4 +1,12 @@
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import {
+  memo,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -25,7 +33,11 @@ interface HistoryListProps {
   onOpenCard: (cardId: string) => void;
 }
 
-export function HistoryList({ filter, query, onOpenCard }: HistoryListProps): ReactNode {
+const MatchList = memo(function MatchList({
+  filter,
+  query,
+  onOpenCard,
+}: HistoryListProps): ReactNode {
   const { today, languageTag } = useCalendar();
   const insets = useSafeAreaInsets();
   const deleteView = useDeleteView();
@@ -87,6 +99,11 @@ export function HistoryList({ filter, query, onOpenCard }: HistoryListProps): Re
       ]}
     />
   );
+});
+
+/** The rows follow `query` in a later render, so a typed character never waits for them. */
+export function HistoryList({ query, ...listProps }: HistoryListProps): ReactNode {
+  return <MatchList query={useDeferredValue(query)} {...listProps} />;
 }
 
 const styles = StyleSheet.create({
