@@ -5,6 +5,7 @@ export type Schema<Shape> = { [Field in keyof Shape]-?: Validator };
 
 const DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 const ISO_TIME_PATTERN = /^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d+)?Z$/;
+const SHORTEST_MONTH_LENGTH = 28;
 
 export function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -15,11 +16,14 @@ export const isString: Validator = (value) => typeof value === 'string';
 export const isId: Validator = (value) => typeof value === 'string' && value !== '';
 export const isCount: Validator = (value) => Number.isSafeInteger(value) && Number(value) >= 0;
 
-export const isLocalDate: Validator = (value) =>
-  typeof value === 'string' &&
-  DATE_PATTERN.test(value) &&
+function isDayInMonth(date: string): boolean {
+  const day = Number(date.slice(8));
   // Date rolls a day that the month lacks, such as February 30, into the next month.
-  new Date(value).getUTCDate() === Number(value.slice(8));
+  return day <= SHORTEST_MONTH_LENGTH || new Date(date).getUTCDate() === day;
+}
+
+export const isLocalDate: Validator = (value) =>
+  typeof value === 'string' && DATE_PATTERN.test(value) && isDayInMonth(value);
 
 export const isLocalMonth: Validator = (value) =>
   typeof value === 'string' && isLocalDate(`${value}-01`);
