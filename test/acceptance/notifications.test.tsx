@@ -49,6 +49,16 @@ describe('the schedule', () => {
     expect(new Set(weeks.map(String)).size).toBe(4);
   });
 
+  test('drops a card that is rated below 0', async () => {
+    await launchApp(DAILY_REMINDER);
+    const { cardId } = listScheduled()[0];
+    await tapNotification(cardId);
+
+    await pressButton('Rate -1');
+
+    expect(listScheduled().map((item) => item.cardId)).not.toContain(cardId);
+  });
+
   test('is left alone by a second foreground on the same day', async () => {
     await launchApp(DAILY_REMINDER);
     const scheduled = listScheduled();

@@ -41,3 +41,7 @@ export function toggleFavorite(data: UserData, cardId: string): UserData {
 export function listFavoriteIds(states: readonly CardState[]): string[] {
   return states.filter((state) => state.favorite).map((state) => state.cardId);
 }
+
+export function isDisliked(state: CardState | undefined): boolean {
+  return (state?.lastRating ?? 0) < 0;
+}

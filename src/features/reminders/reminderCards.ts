@@ -1,7 +1,7 @@
 import { CARDS, type Card } from '../../data/cardLibrary';
 import type { Reminder, UserData } from '../../storage/records';
 import { shuffleItems } from '../../utils/collections';
-import { indexCardStates } from '../cards/cardStates';
+import { indexCardStates, isDisliked } from '../cards/cardStates';
 import { isTierAllowed, listEligibleCards } from '../cards/eligibility';
 
 function listCandidates(data: UserData, mode: Reminder['mode']): Card[] {
@@ -12,7 +12,7 @@ function listCandidates(data: UserData, mode: Reminder['mode']): Card[] {
   if (mode === 'favorite' && favorites.length > 0) return favorites;
 
   const eligible = listEligibleCards(CARDS, data);
-  const notDisliked = eligible.filter((card) => (states.get(card.id)?.lastRating ?? 0) >= 0);
+  const notDisliked = eligible.filter((card) => !isDisliked(states.get(card.id)));
   return notDisliked.length > 0 ? notDisliked : eligible;
 }
 

@@ -7,7 +7,7 @@ import { useStore } from '../../contexts/StoreContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useUserData } from '../../contexts/useUserData';
 import type { UserData } from '../../storage/records';
-import { listFavoriteIds } from '../cards/cardStates';
+import { isDisliked, listFavoriteIds } from '../cards/cardStates';
 import { listEnabledThemeIds } from '../themes/themePrefs';
 import { useNotificationPermission } from './PermissionContext';
 import { reconcileReminders } from './reconcileReminders';
@@ -20,6 +20,7 @@ function getScheduleKey(data: UserData): string {
   return JSON.stringify([
     reminders.map(({ scheduledIds, ...reminder }) => reminder),
     listFavoriteIds(data.cardStates),
+    data.cardStates.filter(isDisliked).map((state) => state.cardId),
     listEnabledThemeIds(data),
     data.entitlement.premium,
   ]);
