@@ -15,19 +15,8 @@ const THEME_NAMES = {
 
 export type ThemeId = keyof typeof THEME_NAMES;
 
-export interface Theme {
-  id: ThemeId;
-  name: string;
-  order: number;
-}
-
+/** In display order. */
 export const THEME_IDS = Object.keys(THEME_NAMES) as readonly ThemeId[];
-
-export const THEMES: readonly Theme[] = THEME_IDS.map((id, order) => ({
-  id,
-  name: THEME_NAMES[id],
-  order,
-}));
 
 export function getThemeName(themeId: ThemeId): string {
   return THEME_NAMES[themeId];

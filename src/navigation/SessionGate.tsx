@@ -4,6 +4,7 @@ import { CalendarProvider } from '../contexts/CalendarContext';
 import { StoreContext } from '../contexts/StoreContext';
 import { useUserData } from '../contexts/useUserData';
 import { useEntitlementVerification } from '../features/premium/useEntitlementVerification';
+import { useLapseNotice } from '../features/premium/useLapseNotice';
 import { PermissionProvider } from '../features/reminders/PermissionContext';
 import { useReminderSchedule } from '../features/reminders/useReminderSchedule';
 import type { SessionNotice, SessionState } from '../features/session/useSession';
@@ -17,6 +18,7 @@ import { RootNavigator } from './RootNavigator';
 
 function BackgroundTasks(): ReactNode {
   useEntitlementVerification();
+  useLapseNotice();
   useReminderSchedule();
   useTemporaryFileCleanup();
   return null;

@@ -63,7 +63,7 @@ function CardDetail({ cardId }: { cardId: string }): ReactNode {
           message="It was retired in an update. Your ratings and steps stay in History."
         />
       )}
-      <CardSteps views={views} />
+      <CardSteps card={card} views={views} />
       <ViewDates views={views} />
       {status === 'scanning' && <Spinner label="Looking through your history" />}
       {status === 'failed' && <ScanFailure onRetry={retry} />}

@@ -40,7 +40,9 @@ export function OnboardingScreen(): ReactNode {
     .runOnJS(true)
     .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
     .onEnd(({ translationX }, isSuccessful) => {
-      if (isSuccessful) (translationX < 0 ? showNextStep : showPreviousStep)();
+      if (!isSuccessful) return;
+      if (translationX < 0) showNextStep();
+      else showPreviousStep();
     });
 
   function finishOnboarding(reminderTime: TimeOfDay | null): void {

@@ -39,7 +39,7 @@ describe('a failing notifier', () => {
     expect(listScheduled()).toHaveLength(7);
   });
 
-  test('does not bother a user who has no reminder', async () => {
+  test('shows no toast to a user who has no reminder', async () => {
     const services = createAppServices();
     services.notifier.setFailure(true);
 

@@ -123,7 +123,7 @@ describe('filters', () => {
     expect(getHistoryRow('calm-001')).toHaveAccessibleName(/rated \+2$/);
   });
 
-  test('"Favorites" drops a card that lost its heart in Card Detail', async () => {
+  test('"Favorites" drops a card that is unfavorited in Card Detail', async () => {
     await openHistory();
 
     await pressButton('Favorites', getRowName('calm-001'), 'Favorite', 'Back');

@@ -227,14 +227,29 @@ describe('verification', () => {
     expect(countAnnouncements('Premium has ended')).toBe(1);
   });
 
-  test('replaces a displayed premium card after a lapse', async () => {
+  function launchOnPremiumCard() {
     const dislikedStates = listLibraryCards('calm').map((card) =>
       createCardState(card.id, { lastRating: -3, lastSeenAt: NOW.isoTime }),
     );
-    const { billing } = await launchApp({
+    return launchApp({
       premium: true,
       records: { ...createSingleThemeRecords('calm'), cardStates: dislikedStates },
     });
+  }
+
+  test('replaces a lapsed card under the step sheet once the sheet closes', async () => {
+    const { billing } = await launchOnPremiumCard();
+    await pressButton('Next step');
+
+    billing.expireSubscription();
+    await resumeApp();
+    await pressButton('OK', 'Cancel');
+
+    expect(screen.queryByTestId('card-text')).toBeNull();
+  });
+
+  test('replaces a displayed premium card after a lapse', async () => {
+    const { billing } = await launchOnPremiumCard();
     expect(getDisplayedCard().tier).toBe('premium');
     await pressButton('Settings');
 

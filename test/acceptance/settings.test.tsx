@@ -16,7 +16,7 @@ describe('Settings', () => {
     expect(screen.getByText(`Stillstep ${version}`)).toBeOnTheScreen();
   });
 
-  test('"Timer off" frees the displayed card', async () => {
+  test('"Timer off" completes the displayed View', async () => {
     await launchApp();
     await pressButton('Settings');
 

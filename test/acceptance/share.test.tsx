@@ -86,7 +86,7 @@ describe('an image', () => {
     expect(sharing.temporaryUris).toEqual([]);
   });
 
-  test('that cannot be rendered gives way to text', async () => {
+  test('that cannot be rendered falls back to text', async () => {
     const { sharing } = await openComposer(EMOJI_CARD_ID);
     sharing.setFailure('captureImage', true);
 

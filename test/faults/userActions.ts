@@ -1,7 +1,7 @@
 import { findCard } from '../../src/data/cardLibrary';
 import { toggleFavorite } from '../../src/features/cards/cardStates';
-import { deleteView } from '../../src/features/cards/views';
-import { completeView, createViewOrigin, rateView } from '../../src/features/feed/reflection';
+import { createViewOrigin, deleteView } from '../../src/features/cards/views';
+import { completeView, rateView } from '../../src/features/feed/reflection';
 import { deleteReminder, saveReminder } from '../../src/features/reminders/reminders';
 import { editStepDraft, openStepDraft, saveStepDraft } from '../../src/features/steps/steps';
 import { RATINGS } from '../../src/storage/records';

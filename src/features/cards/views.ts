@@ -1,7 +1,12 @@
 import type { CardView, UserData, ViewOrigin } from '../../storage/records';
 import { addViews, findView, removeView, type ViewKey } from '../../storage/viewPages';
-import { getMonth } from '../../utils/localDate';
+import { getMonth, type Timestamp } from '../../utils/localDate';
 import { getCardState, updateCardState } from './cardStates';
+
+export function createViewOrigin(id: string, cardId: string, timestamp: Timestamp): ViewOrigin {
+  const { isoTime, localDate, localMinutes } = timestamp;
+  return { id, cardId, viewedAt: isoTime, localDate, localMinutes };
+}
 
 /** Adds `view` and counts it in `seenCount`. Also the undo of `deleteView`. */
 export function insertView(data: UserData, view: CardView): UserData {

@@ -8,11 +8,6 @@ import { addActiveDate } from '../progress/activeDays';
 import { advanceStreak } from '../progress/streak';
 import { awardXp, XP_AWARDS } from '../progress/xp';
 
-export function createViewOrigin(id: string, cardId: string, timestamp: Timestamp): ViewOrigin {
-  const { isoTime, localDate, localMinutes } = timestamp;
-  return { id, cardId, viewedAt: isoTime, localDate, localMinutes };
-}
-
 /** The transition at the end of the timer. It applies once to a View. */
 export function completeView(
   data: UserData,

@@ -10,7 +10,7 @@ import type { CardView, ViewOrigin } from '../../storage/records';
 import { findView } from '../../storage/viewPages';
 import type { Timestamp } from '../../utils/localDate';
 import { listEligibleCards } from '../cards/eligibility';
-import { createViewOrigin } from './reflection';
+import { createViewOrigin } from '../cards/views';
 import { selectCard } from './selection';
 import { listSituationCards, type Situation } from './situations';
 import { createStopwatch, type Stopwatch } from './stopwatch';
@@ -66,17 +66,18 @@ export function useDisplayedCard(situation: Situation | null, visit: Timestamp):
     if (view) lastStoredViewId.current = view.id;
   }, [view]);
 
-  const isEligible = useUserData(
-    (data) =>
-      display !== null &&
-      listEligibleCards([display.card], data).length > 0 &&
-      (situation?.themeIds.includes(display.card.themeId) ?? true),
-  );
+  // An open draft keeps its card, so the replacement runs when the draft closes.
+  const needsNewCard = useUserData((data) => {
+    if (data.stepDraft) return false;
+    if (!display) return true;
+    const isInSituation = situation?.themeIds.includes(display.card.themeId) ?? true;
+    return !isInSituation || listEligibleCards([display.card], data).length === 0;
+  });
 
   const refreshDisplay = useCallback(() => {
     const data = store.getData();
-    if (data.stepDraft) return;
-    if (!display || !isEligible) return setDisplay(selectDisplay(null));
+    if (needsNewCard) return setDisplay(selectDisplay(null));
+    if (!display || data.stepDraft) return;
 
     const { card, origin } = display;
     const storedView = findView(data.viewPages, origin);
@@ -88,7 +89,7 @@ export function useDisplayedCard(situation: Situation | null, visit: Timestamp):
       // The unfinished card stays, and its View is dated by the visit that finishes it.
       setDisplay({ ...display, origin: createViewOrigin(origin.id, card.id, visit), visit });
     }
-  }, [store, display, isEligible, visit, selectDisplay]);
+  }, [store, display, needsNewCard, visit, selectDisplay]);
   useFocusEffect(refreshDisplay);
 
   return { display, view, showNextCard: () => setDisplay(selectDisplay(display?.card.id ?? null)) };

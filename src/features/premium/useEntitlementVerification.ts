@@ -1,18 +1,15 @@
 import { useEffect } from 'react';
 
 import { useCalendar } from '../../contexts/CalendarContext';
-import { useDialog } from '../../contexts/DialogContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useStore } from '../../contexts/StoreContext';
 import { useIsForeground } from '../../contexts/useIsForeground';
-import { listEnabledReminders } from '../reminders/reminders';
 import { applyEntitlement, confirmAnswer } from './entitlement';
 
-/** Asks the store at launch, at each foreground and on its updates, and reports a lapse once. */
+/** Asks the store at launch, at each foreground and on its updates. */
 export function useEntitlementVerification(): void {
   const { billing } = useServices();
   const store = useStore();
-  const showDialog = useDialog();
   const { getTimestamp } = useCalendar();
   const isForeground = useIsForeground();
 
@@ -42,21 +39,4 @@ export function useEntitlementVerification(): void {
       unsubscribe();
     };
   }, [billing, store, getTimestamp, isForeground]);
-
-  useEffect(() => {
-    let previous = store.getData();
-    return store.subscribe(() => {
-      const { entitlement, reminders } = previous;
-      previous = store.getData();
-      if (!entitlement.premium || previous.entitlement.premium) return;
-      const reminderText =
-        listEnabledReminders(reminders).length > 1
-          ? ' Your earliest reminder is still on; the others are saved and switched off.'
-          : '';
-      showDialog({
-        title: 'Premium has ended',
-        message: `Every card you’ve seen stays in History.${reminderText}`,
-      });
-    });
-  }, [store, showDialog]);
 }

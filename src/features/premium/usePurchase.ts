@@ -1,9 +1,10 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useCalendar } from '../../contexts/CalendarContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useStore } from '../../contexts/StoreContext';
 import type { Product, StoreEntitlement } from '../../services/billing';
+import { useExclusiveTask } from '../../utils/useExclusiveTask';
 import { applyEntitlement, confirmAnswer } from './entitlement';
 import { getErrorOutcome, type StoreOutcome } from './storeMessages';
 
@@ -27,7 +28,7 @@ export function usePurchase(): Purchase {
   const [products, setProducts] = useState<readonly Product[] | null>(null);
   const [activeRequest, setActiveRequest] = useState<StoreRequest | null>(null);
   const [outcome, setOutcome] = useState<StoreOutcome | null>(null);
-  const isRequesting = useRef(false);
+  const runExclusively = useExclusiveTask();
 
   const isLoading = products === null;
   useEffect(() => {
@@ -42,17 +43,13 @@ export function usePurchase(): Purchase {
     store.update((data) => applyEntitlement(data, entitlement, getTimestamp().isoTime));
   }
 
-  async function runRequest(
-    request: StoreRequest,
-    send: () => Promise<StoreOutcome>,
-  ): Promise<void> {
-    if (isRequesting.current) return;
-    isRequesting.current = true;
-    setActiveRequest(request);
-    setOutcome(null);
-    setOutcome(await send().catch(getErrorOutcome));
-    setActiveRequest(null);
-    isRequesting.current = false;
+  function runRequest(request: StoreRequest, send: () => Promise<StoreOutcome>): void {
+    runExclusively(async () => {
+      setActiveRequest(request);
+      setOutcome(null);
+      setOutcome(await send().catch(getErrorOutcome));
+      setActiveRequest(null);
+    });
   }
 
   return {
@@ -64,13 +61,13 @@ export function usePurchase(): Purchase {
       setProducts(null);
     },
     purchase: (productId) =>
-      void runRequest('purchase', async () => {
+      runRequest('purchase', async () => {
         const result = await billing.purchase(productId);
         if (result.status === 'purchased') storeEntitlement(result);
         return result.status;
       }),
     restore: () =>
-      void runRequest('restore', async () => {
+      runRequest('restore', async () => {
         const isPremium = store.getData().entitlement.premium;
         const entitlement = await confirmAnswer(billing, isPremium, await billing.restore());
         storeEntitlement(entitlement);

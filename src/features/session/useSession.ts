@@ -1,11 +1,14 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import type { SessionActions } from '../../contexts/SessionContext';
 import type { Services } from '../../services/types';
 import { NewerFormatError } from '../../storage/storedValue';
 import { openUserDataStore, type UserDataStore } from '../../storage/userDataStore';
+import { createTimestamp } from '../../utils/localDate';
 import { createSerialQueue } from '../../utils/scheduling';
+import { useExclusiveTask } from '../../utils/useExclusiveTask';
 import { enforceReminderLimit } from '../reminders/reminders';
+import { redateStepDraft } from '../steps/steps';
 import { eraseAllData } from './eraseAllData';
 
 export type SessionState =
@@ -31,7 +34,7 @@ export function useSession(services: Services): Session {
   const [notice, setNotice] = useState<SessionNotice | null>(null);
   const [eraseCount, setEraseCount] = useState(0);
   const [runNotifierTask] = useState(createSerialQueue);
-  const isBusy = useRef(false);
+  const runExclusively = useExclusiveTask();
   const { store } = state;
 
   const openStore = useCallback(async (): Promise<SessionState> => {
@@ -42,6 +45,9 @@ export function useSession(services: Services): Session {
       });
       // A kill between two writes can leave a lapsed entitlement with its reminders enabled.
       openedStore.update(enforceReminderLimit);
+      const { clock } = services;
+      const launch = createTimestamp(clock.getTime(), clock.getRegion().timeZone);
+      openedStore.update((data) => redateStepDraft(data, launch));
       return { status: 'ready', store: openedStore };
     } catch (error) {
       const status = error instanceof NewerFormatError ? 'newerFormat' : 'readFailed';
@@ -60,8 +66,6 @@ export function useSession(services: Services): Session {
 
   const actions = useMemo<SessionActions>(() => {
     async function reopenStore(status: 'loading' | 'erasing'): Promise<void> {
-      if (isBusy.current) return;
-      isBusy.current = true;
       setState({ status, store: null });
       if (status === 'erasing') {
         setEraseCount((count) => count + 1);
@@ -69,15 +73,14 @@ export function useSession(services: Services): Session {
         if (!isErased) setNotice({ kind: 'eraseFailed' });
       }
       setState(await openStore());
-      isBusy.current = false;
     }
     return {
-      reload: () => void reopenStore('loading'),
-      eraseAllData: () => void reopenStore('erasing'),
+      reload: () => runExclusively(() => reopenStore('loading')),
+      eraseAllData: () => runExclusively(() => reopenStore('erasing')),
       clearNotice: () => setNotice(null),
       runNotifierTask,
     };
-  }, [services, store, openStore, runNotifierTask]);
+  }, [services, store, openStore, runExclusively, runNotifierTask]);
 
   return { state, notice, eraseCount, actions };
 }

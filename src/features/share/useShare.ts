@@ -1,9 +1,10 @@
-import { useRef, useState, type RefObject } from 'react';
+import { useState, type RefObject } from 'react';
 import type { View } from 'react-native';
 
 import { useDialog } from '../../contexts/DialogContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useToast } from '../../contexts/ToastContext';
+import { useExclusiveTask } from '../../utils/useExclusiveTask';
 
 interface ShareActions {
   isBusy: boolean;
@@ -17,16 +18,15 @@ export function useShare(onChooseText: () => void): ShareActions {
   const showToast = useToast();
   const showDialog = useDialog();
   const [isBusy, setIsBusy] = useState(false);
-  // Android rejects a second share while one is open, and a double tap precedes the next render.
-  const isSharing = useRef(false);
+  // Android rejects a second share while one is open.
+  const runExclusively = useExclusiveTask();
 
-  async function runShare(share: () => Promise<void>): Promise<void> {
-    if (isSharing.current) return;
-    isSharing.current = true;
-    setIsBusy(true);
-    await share().catch(() => showToast('Couldn’t open the share sheet. Please try again.'));
-    isSharing.current = false;
-    setIsBusy(false);
+  function runShare(share: () => Promise<void>): void {
+    runExclusively(async () => {
+      setIsBusy(true);
+      await share().catch(() => showToast('Couldn’t open the share sheet. Please try again.'));
+      setIsBusy(false);
+    });
   }
 
   async function captureAndShare(view: RefObject<View | null>): Promise<void> {
@@ -44,7 +44,7 @@ export function useShare(onChooseText: () => void): ShareActions {
 
   return {
     isBusy,
-    shareText: (text) => void runShare(() => sharing.shareText(text)),
-    shareImage: (view) => void runShare(() => captureAndShare(view)),
+    shareText: (text) => runShare(() => sharing.shareText(text)),
+    shareImage: (view) => runShare(() => captureAndShare(view)),
   };
 }

@@ -6,23 +6,38 @@ import { IconButton } from '../../components/IconButton';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { useCalendar } from '../../contexts/CalendarContext';
+import { useServices } from '../../contexts/ServicesContext';
 import { useStore } from '../../contexts/StoreContext';
-import type { CardView } from '../../storage/records';
+import type { Card } from '../../data/cardLibrary';
+import type { CardView, ViewOrigin } from '../../storage/records';
 import { GAP, layout } from '../../theme/spacing';
 import { formatDay } from '../../utils/format';
+import { createViewOrigin } from '../cards/views';
 import { StepCheckbox } from './StepCheckbox';
 import { openStepDraft } from './steps';
 
-/** The steps saved on one card's `views`, newest first. A new step goes on the newest View. */
-export function CardSteps({ views }: { views: readonly CardView[] }): ReactNode {
-  const store = useStore();
-  const { today, languageTag } = useCalendar();
-  const [newestView] = views;
-  if (!newestView) return null;
+interface CardStepsProps {
+  /** Undefined for a retired card, which takes no new step. */
+  card: Card | undefined;
+  /** The card's Views, newest first. */
+  views: readonly CardView[];
+}
 
+export function CardSteps({ card, views }: CardStepsProps): ReactNode {
+  const store = useStore();
+  const { random } = useServices();
+  const { today, languageTag, getTimestamp } = useCalendar();
   const stepViews = views.filter((view) => view.nextStep !== null);
-  const editStep = (view: CardView): void =>
+  if (!card && stepViews.length === 0) return null;
+
+  const editStep = (view: ViewOrigin): void =>
     store.update((data) => openStepDraft(data, view, 'detail'));
+
+  // A new step goes on a View of today, so that History and the Feed's offer date it correctly.
+  function addStep(cardId: string): void {
+    const todayView = views.find((view) => view.localDate === today && view.nextStep === null);
+    editStep(todayView ?? createViewOrigin(random.createId(), cardId, getTimestamp()));
+  }
 
   return (
     <Section title="Your next steps">
@@ -42,12 +57,12 @@ export function CardSteps({ views }: { views: readonly CardView[] }): ReactNode 
           ))}
         </RowGroup>
       )}
-      {newestView.nextStep === null && (
+      {card && (
         <Button
           label="Add a next step"
           variant="secondary"
           icon="plus"
-          onPress={() => editStep(newestView)}
+          onPress={() => addStep(card.id)}
         />
       )}
     </Section>

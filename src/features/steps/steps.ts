@@ -4,7 +4,7 @@ import { getStepLength, MAX_STEP_LENGTH } from '../../storage/schemas';
 import type { UserDataStore } from '../../storage/userDataStore';
 import { findView, updateView, type ViewKey } from '../../storage/viewPages';
 import { addDays, type LocalDate, type Timestamp } from '../../utils/localDate';
-import { storeView } from '../cards/views';
+import { createViewOrigin, storeView } from '../cards/views';
 import { awardXp, XP_AWARDS } from '../progress/xp';
 
 const FOLLOW_UP_DAYS = 7;
@@ -27,6 +27,15 @@ export function editStepDraft(data: UserData, text: string): UserData {
   return data.stepDraft ? { ...data, stepDraft: { ...data.stepDraft, text } } : data;
 }
 
+/** A draft from an earlier date whose View is not stored yet gets the date of `launch`. */
+export function redateStepDraft(data: UserData, launch: Timestamp): UserData {
+  const draft = data.stepDraft;
+  if (!draft || draft.view.localDate === launch.localDate) return data;
+  if (findView(data.viewPages, draft.view)) return data;
+  const view = createViewOrigin(draft.view.id, draft.view.cardId, launch);
+  return { ...data, stepDraft: { ...draft, view } };
+}
+
 export function discardStepDraft(data: UserData): UserData {
   return { ...data, stepDraft: null };
 }
@@ -42,7 +51,7 @@ export function saveStepDraft(data: UserData, { isoTime, localDate }: Timestamp)
 
   const stored = storeView(closed, draft.view, isoTime);
   const view = findView(stored.viewPages, draft.view);
-  const earnsXp = draft.source === 'feed' && !view?.stepSavedAt;
+  const earnsXp = !view?.stepSavedAt;
   return {
     ...stored,
     viewPages: updateView(stored.viewPages, draft.view, {

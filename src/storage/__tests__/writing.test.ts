@@ -2,8 +2,8 @@ import { createSampleData } from '../../../dev/sampleData';
 import { createFakeServices, killProcess } from '../../../test/fakes/createFakeServices';
 import { createCard, createView, listViews, NOW, TODAY } from '../../../test/support/builders';
 import { openStore, openStoreWith, readAllViews } from '../../../test/support/store';
-import { insertView } from '../../features/cards/views';
-import { completeView, createViewOrigin, rateView } from '../../features/feed/reflection';
+import { createViewOrigin, insertView } from '../../features/cards/views';
+import { completeView, rateView } from '../../features/feed/reflection';
 import { updateSettings } from '../../features/settings/settings';
 import { editStepDraft, openStepDraft, saveStepDraft } from '../../features/steps/steps';
 

@@ -8,8 +8,8 @@ import {
 } from '../../../../test/support/builders';
 import { formatDay } from '../../../utils/format';
 import { createTimestamp, getLocalDate } from '../../../utils/localDate';
-import { storeView } from '../../cards/views';
-import { completeView, createViewOrigin, rateView, recordDwellTime } from '../reflection';
+import { createViewOrigin, storeView } from '../../cards/views';
+import { completeView, rateView, recordDwellTime } from '../reflection';
 
 const card = createCard('calm-001');
 const origin = createViewOrigin('view-1', card.id, NOW);
