@@ -20,9 +20,7 @@ export interface StoreEntitlement {
 }
 
 export type PurchaseResult =
-  | ({ status: 'purchased' } & StoreEntitlement)
-  | { status: 'pending' }
-  | { status: 'canceled' };
+  ({ status: 'purchased' } & StoreEntitlement) | { status: 'pending' } | { status: 'canceled' };
 
 /** The store gave no answer. */
 export class Offline extends Error {}

@@ -2,7 +2,8 @@ import type { KeyValueStorage } from '../services/types';
 import { createSerialQueue } from '../utils/scheduling';
 import { serializeValue } from './storedValue';
 
-export const RETRY_DELAY_MS = 1000;
+const RETRY_DELAY_MS = 1000;
+const FAILURE_REPORT_INTERVAL_MS = 10_000;
 
 export interface WriteQueue {
   /** Marks `key` dirty. A newer `value` replaces one that is not written yet. */
@@ -15,12 +16,12 @@ export interface WriteQueue {
   close(): Promise<void>;
 }
 
-/** `onFailure` runs once for each run of consecutive failed flushes. */
+/** `onFailure` runs when a write fails, at most once an interval while writes keep failing. */
 export function createWriteQueue(storage: KeyValueStorage, onFailure: () => void): WriteQueue {
   const dirtyValues = new Map<string, unknown>();
   const lastKeys = new Set<string>();
   const runSerially = createSerialQueue();
-  let isFailing = false;
+  let nextReportTime = 0;
   let isClosed = false;
   let retryTimeout: ReturnType<typeof setTimeout> | undefined;
 
@@ -48,10 +49,15 @@ export function createWriteQueue(storage: KeyValueStorage, onFailure: () => void
       }
     }
     if (isClosed) return false;
-    const isSuccessful = failedKeys.size === 0;
-    if (!isSuccessful && !isFailing) onFailure();
-    isFailing = !isSuccessful;
-    return isSuccessful;
+    if (failedKeys.size === 0) {
+      nextReportTime = 0;
+      return true;
+    }
+    if (performance.now() >= nextReportTime) {
+      nextReportTime = performance.now() + FAILURE_REPORT_INTERVAL_MS;
+      onFailure();
+    }
+    return false;
   }
 
   return {

@@ -5,10 +5,10 @@ function createViews(count, idPrefix) {
   return Array.from({ length: count }, (_, index) => createView(`${idPrefix}-${index}`));
 }
 
-test('a page holds at most 500 Views', () => {
+test('a page holds at most PAGE_SIZE Views', () => {
   const pages = Object.values(addViews({}, '2027-01', createViews(1201, 'view')));
 
-  expect(Math.max(...pages.map((page) => page.length))).toBeLessThanOrEqual(500);
+  expect(Math.max(...pages.map((page) => page.length))).toBeLessThanOrEqual(PAGE_SIZE);
   expect(pages.flat()).toHaveLength(1201);
 });
 

@@ -110,6 +110,16 @@ describe('a failed write', () => {
     expect(events).toEqual(['writeFailed']);
   });
 
+  test('is reported again for a later change while storage keeps failing', async () => {
+    const { store, events } = await setUpFailedWrite();
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    setAccent(store, 'teal');
+    await store.flush();
+
+    expect(events).toEqual(['writeFailed', 'writeFailed']);
+  });
+
   test('is retried with the newest state', async () => {
     const { store, storage, services } = await setUpFailedWrite();
     setAccent(store, 'teal');
