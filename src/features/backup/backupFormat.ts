@@ -5,16 +5,7 @@ export const BACKUP_VERSION = 1;
 export const MAX_BACKUP_BYTES = 50_000_000;
 
 /** The entitlement and the step draft are never in a backup. */
-export const BACKUP_RECORD_NAMES = [
-  'settings',
-  'progress',
-  'activeMonths',
-  'cardStates',
-  'themePrefs',
-  'reminders',
-] as const;
-
-export type BackupRecords = Pick<Records, (typeof BACKUP_RECORD_NAMES)[number]>;
+export type BackupRecords = Omit<Records, 'entitlement' | 'stepDraft'>;
 
 export interface Backup extends BackupRecords {
   createdAt: string;

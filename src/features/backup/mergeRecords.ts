@@ -13,10 +13,10 @@ import { getDayDifference } from '../../utils/localDate';
 import { indexCardStates } from '../cards/cardStates';
 import { addActiveDays, listActiveDates } from '../progress/activeDays';
 import { canEnableReminder, getMinuteOfDay } from '../reminders/reminders';
-import { getThemePref } from '../themes/themePrefs';
+import { getThemePref, shiftWeight } from '../themes/themePrefs';
 import type { BackupRecords } from './backupFormat';
 
-/** A setting that the user changed on this phone stays. */
+/** A setting that is at its default takes the file's value. The others stay. */
 function mergeSettings(local: Settings, backup: Settings): Settings {
   const changedEntries = Object.entries(local).filter(
     ([name, value]) => value !== DEFAULT_RECORDS.settings[name as keyof Settings],
@@ -43,28 +43,44 @@ function mergeCardStates(
   return [...states.values()];
 }
 
-function countRatedCards(states: readonly CardState[], themeId: string): number {
+function listRatedStates(states: readonly CardState[], themeId: string): CardState[] {
   return states.filter(
     (state) => state.lastRating !== null && findCard(state.cardId)?.themeId === themeId,
-  ).length;
+  );
 }
 
-/** Each weight comes from the side with more rated cards. Switches changed on this phone stay. */
+/** The phone's weight learns from the ratings that the file adds. Without ratings it is replaced. */
+function mergeWeight(local: BackupRecords, backup: BackupRecords, themeId: string): number {
+  const localStates = indexCardStates(listRatedStates(local.cardStates, themeId));
+  if (localStates.size === 0) return getThemePref(backup.themePrefs, themeId).learnedWeight;
+  const addedRatingSum = listRatedStates(backup.cardStates, themeId)
+    .filter((state) => !localStates.has(state.cardId))
+    .reduce((sum, state) => sum + state.learnedRating, 0);
+  return shiftWeight(getThemePref(local.themePrefs, themeId).learnedWeight, addedRatingSum);
+}
+
+/** A choice of themes made on this phone stays. */
 function mergeThemePrefs(local: BackupRecords, backup: BackupRecords): ThemePref[] {
   const hasLocalChoice =
     local.settings.themeMode === 'manual' || local.themePrefs.some((pref) => !pref.manualEnabled);
   const themeIds = new Set([...local.themePrefs, ...backup.themePrefs].map((pref) => pref.themeId));
-  return [...themeIds].map((themeId) => {
-    const pref = getThemePref(local.themePrefs, themeId);
-    const restored = getThemePref(backup.themePrefs, themeId);
-    const hasMoreRatings =
-      countRatedCards(backup.cardStates, themeId) > countRatedCards(local.cardStates, themeId);
-    return {
-      themeId,
-      manualEnabled: (hasLocalChoice ? pref : restored).manualEnabled,
-      learnedWeight: (hasMoreRatings ? restored : pref).learnedWeight,
-    };
-  });
+  const switchPrefs = hasLocalChoice ? local.themePrefs : backup.themePrefs;
+  return [...themeIds].map((themeId) => ({
+    themeId,
+    manualEnabled: getThemePref(switchPrefs, themeId).manualEnabled,
+    learnedWeight: mergeWeight(local, backup, themeId),
+  }));
+}
+
+/**
+ * XP is summed only for a history that began on this phone: it lacks the file's first active day
+ * and has less XP. Otherwise the phone's total can already include the file's.
+ */
+function mergeXp(local: BackupRecords, backup: BackupRecords): number {
+  if (local.progress.xp >= backup.progress.xp) return local.progress.xp;
+  const [firstDate] = listActiveDates(backup.activeMonths);
+  const isSameHistory = !firstDate || listActiveDates(local.activeMonths).includes(firstDate);
+  return backup.progress.xp + (isSameHistory ? 0 : local.progress.xp);
 }
 
 /** The number of consecutive active days that end on `lastDate`. */
@@ -76,11 +92,11 @@ function countConsecutiveDays(activeMonths: readonly ActiveMonth[], lastDate: st
   return gapIndex === -1 ? dates.length : gapIndex;
 }
 
-function mergeProgress(
+function mergeDailyProgress(
   local: Progress,
   backup: Progress,
   activeMonths: readonly ActiveMonth[],
-): Progress {
+): Omit<Progress, 'xp'> {
   const { lastActiveDate, currentStreak } =
     (backup.lastActiveDate ?? '') > (local.lastActiveDate ?? '') ? backup : local;
   // A streak that began on the old phone continues with the days on this one.
@@ -92,7 +108,6 @@ function mergeProgress(
   const { dailyXp, dailyXpDate } =
     (backup.dailyXpDate ?? '') > (local.dailyXpDate ?? '') ? backup : local;
   return {
-    xp: Math.max(local.xp, backup.xp),
     dailyXp: Math.max(dailyXp, backup.dailyXpDate === dailyXpDate ? backup.dailyXp : 0),
     dailyXpDate,
     currentStreak: joinedStreak,
@@ -128,7 +143,10 @@ export function mergeRecords(
   return {
     ...data,
     settings: mergeSettings(data.settings, backup.settings),
-    progress: mergeProgress(data.progress, backup.progress, activeMonths),
+    progress: {
+      xp: mergeXp(data, backup),
+      ...mergeDailyProgress(data.progress, backup.progress, activeMonths),
+    },
     activeMonths,
     cardStates: mergeCardStates(data.cardStates, backup.cardStates, viewCounts),
     themePrefs: mergeThemePrefs(data, backup),

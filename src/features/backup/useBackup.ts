@@ -1,10 +1,11 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useCalendar } from '../../contexts/CalendarContext';
 import { useDialog, type DialogRequest } from '../../contexts/DialogContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useStore } from '../../contexts/StoreContext';
 import { formatCount } from '../../utils/format';
+import { useExclusiveTask } from '../../utils/useExclusiveTask';
 import type { Backup, ProgressListener } from './backupFormat';
 import { describeBackup, describeReadError } from './backupMessages';
 import { readBackup } from './readBackup';
@@ -35,7 +36,7 @@ export function useBackup(): BackupActions {
   const showDialog = useDialog();
   const [title, setTitle] = useState<string | null>(null);
   const [fraction, setFraction] = useState(0);
-  const isRunning = useRef(false);
+  const runExclusively = useExclusiveTask();
 
   function startProgress(progressTitle: string): ProgressListener {
     setTitle(progressTitle);
@@ -43,16 +44,12 @@ export function useBackup(): BackupActions {
     return (value) => setFraction(Math.floor(value * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT);
   }
 
-  async function runTask(
-    task: () => TaskResult,
-    describeError: (error: unknown) => DialogRequest,
-  ): Promise<void> {
-    if (isRunning.current) return;
-    isRunning.current = true;
-    const dialog = await task().catch(describeError);
-    isRunning.current = false;
-    setTitle(null);
-    if (dialog) showDialog(dialog);
+  function runTask(task: () => TaskResult, describeError: (error: unknown) => DialogRequest): void {
+    runExclusively(async () => {
+      const dialog = await task().catch(describeError);
+      setTitle(null);
+      if (dialog) showDialog(dialog);
+    });
   }
 
   async function saveToPickedDirectory(): TaskResult {
@@ -82,7 +79,7 @@ export function useBackup(): BackupActions {
     if (!file) return null;
     const backup = await readBackup(file, startProgress('Checking the file'));
     const onConfirm = (): void =>
-      void runTask(
+      runTask(
         () => mergeBackup(backup),
         () => ({
           title: 'Restore didn’t finish',
@@ -100,12 +97,12 @@ export function useBackup(): BackupActions {
   return {
     progress: title === null ? null : { title, fraction },
     saveBackup: () =>
-      void runTask(saveToPickedDirectory, () => ({
+      runTask(saveToPickedDirectory, () => ({
         title: 'Couldn’t save the backup',
         message: 'Your data is unchanged. Check that there’s free space, or try another folder.',
       })),
     pickBackup: () =>
-      void runTask(readPickedFile, (error) => ({
+      runTask(readPickedFile, (error) => ({
         title: 'Can’t restore this file',
         message: describeReadError(error),
       })),

@@ -35,6 +35,12 @@ export function setManualThemes(data: UserData, themeIds: readonly ThemeId[]): U
   return { ...data, themePrefs };
 }
 
+export function shiftWeight(weight: number, ratingDifference: number): number {
+  const shifted = weight + WEIGHT_PER_RATING_POINT * ratingDifference;
+  const clamped = Math.min(THEME_WEIGHT.maximum, Math.max(THEME_WEIGHT.minimum, shifted));
+  return Math.round(clamped * 100) / 100;
+}
+
 export function adjustThemeWeight(
   data: UserData,
   themeId: ThemeId,
@@ -42,9 +48,7 @@ export function adjustThemeWeight(
 ): UserData {
   if (ratingDifference === 0) return data;
   const pref = getThemePref(data.themePrefs, themeId);
-  const weight = pref.learnedWeight + WEIGHT_PER_RATING_POINT * ratingDifference;
-  const clampedWeight = Math.min(THEME_WEIGHT.maximum, Math.max(THEME_WEIGHT.minimum, weight));
-  const nextPref = { ...pref, learnedWeight: Math.round(clampedWeight * 100) / 100 };
+  const nextPref = { ...pref, learnedWeight: shiftWeight(pref.learnedWeight, ratingDifference) };
   return {
     ...data,
     themePrefs: upsertItem(data.themePrefs, nextPref, (other) => other.themeId === themeId),

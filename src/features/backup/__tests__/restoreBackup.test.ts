@@ -161,7 +161,7 @@ describe('a merge', () => {
     expect(listEnabledThemeIds(data)).toEqual(['calm']);
   });
 
-  test('keeps a weight that this phone learned from more ratings', async () => {
+  test('keeps a weight when the file rates only cards that this phone rated', async () => {
     const views = ['calm-001', 'calm-002'].map((cardId) =>
       createView(cardId, { cardId, rating: 3 }),
     );
@@ -169,6 +169,35 @@ describe('a merge', () => {
     const data = await restoreOnto({ views }, { views: [createView('restored', { rating: -3 })] });
 
     expect(getWeight(data, 'calm')).toBe(1.3);
+  });
+
+  test('adds the ratings of the file to a weight that this phone learned', async () => {
+    const data = await restoreOnto(
+      { views: [createView('local', { rating: 3 })] },
+      {
+        views: ['calm-002', 'calm-003'].map((cardId) => createView(cardId, { cardId, rating: -1 })),
+      },
+    );
+
+    expect(getWeight(data, 'calm')).toBe(1.05);
+  });
+
+  test('adds the XP of a new phone to that of the old one', async () => {
+    const data = await restoreOnto(
+      { views: createDailyViews('2027-01-03') },
+      { views: createDailyViews('2027-01-01', '2027-01-02') },
+    );
+
+    expect(data.progress.xp).toBe(15);
+  });
+
+  test('counts the XP of shared history once', async () => {
+    const data = await restoreOnto(
+      { views: createDailyViews('2027-01-01') },
+      { views: createDailyViews('2027-01-01', '2027-01-02') },
+    );
+
+    expect(data.progress.xp).toBe(10);
   });
 
   test('adds reminders beyond the limit switched off', async () => {
