@@ -9,7 +9,7 @@ import {
   swipeRow,
   typeText,
 } from '../support/actions';
-import { createView } from '../support/builders';
+import { createCardState, createView } from '../support/builders';
 import {
   getButton,
   getCardText,
@@ -129,6 +129,17 @@ describe('filters', () => {
     await pressButton('Favorites', getRowName('calm-001'), 'Favorite', 'Back');
 
     expect(getHeading('No favorites yet')).toBeOnTheScreen();
+  });
+
+  test('"Favorites" lists a favorite that has no View', async () => {
+    await openHistory({
+      views: [],
+      records: { cardStates: [createCardState('calm-002', { favorite: true })] },
+    });
+
+    await pressButton('Favorites', getRowName('calm-002'));
+
+    expect(getHeading('Card')).toBeOnTheScreen();
   });
 });
 

@@ -1,31 +1,20 @@
-import {
-  memo,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import { memo, useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SectionTitle } from '../../components/Section';
+import { Section, SectionTitle } from '../../components/Section';
 import { Spinner } from '../../components/Spinner';
 import { useCalendar } from '../../contexts/CalendarContext';
-import { useUserData } from '../../contexts/useUserData';
 import type { CardView } from '../../storage/records';
 import { GAP, layout } from '../../theme/spacing';
 import { formatDay } from '../../utils/format';
-import { listFavoriteIds } from '../cards/cardStates';
+import { CardSummaryButton } from '../cards/CardSummaryButton';
 import { HistoryEmptyState } from './HistoryEmptyState';
-import { createHistoryMatcher, type HistoryFilter } from './historyFilter';
+import type { HistoryFilter } from './historyFilter';
 import { HistoryRow } from './HistoryRow';
 import { ScanFailure } from './ScanFailure';
 import { useDeleteView } from './useDeleteView';
-import { useViewScan } from './useViewScan';
-
-const BATCH_SIZE = 40;
+import { useHistoryMatches } from './useHistoryMatches';
 
 interface HistoryListProps {
   filter: HistoryFilter;
@@ -42,23 +31,26 @@ const MatchList = memo(function MatchList({
   const insets = useSafeAreaInsets();
   const deleteView = useDeleteView();
 
-  // A string keeps its identity when a card state changes in another field.
-  const favoriteIds = useUserData((data) =>
-    filter.kind === 'favorites' ? listFavoriteIds(data.cardStates).join() : '',
-  );
-  const isMatch = useMemo(
-    () => createHistoryMatcher(filter, query, new Set(favoriteIds.split(','))),
-    [filter, query, favoriteIds],
-  );
-
-  const [paging, setPaging] = useState({ filter, query, limit: BATCH_SIZE });
-  const limit = paging.filter === filter && paging.query === query ? paging.limit : BATCH_SIZE;
-  const { views, status, retry } = useViewScan(isMatch, limit);
+  const { views, unseenFavorites, status, retry, loadMore } = useHistoryMatches(filter, query);
+  const isEmpty = status === 'complete' && unseenFavorites.length === 0;
 
   const list = useRef<FlatList<CardView>>(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filter, query]);
+
+  function renderUnseenFavorites(): ReactNode {
+    if (unseenFavorites.length === 0) return null;
+    return (
+      <View style={styles.day}>
+        <Section title="Saved for later">
+          {unseenFavorites.map((favorite) => (
+            <CardSummaryButton key={favorite.card.id} {...favorite} onOpenCard={onOpenCard} />
+          ))}
+        </Section>
+      </View>
+    );
+  }
 
   function renderFooter(): ReactNode {
     if (status === 'failed') return <ScanFailure onRetry={retry} />;
@@ -80,13 +72,10 @@ const MatchList = memo(function MatchList({
           <HistoryRow view={view} onOpenCard={onOpenCard} onDelete={deleteView} />
         </View>
       )}
-      ListEmptyComponent={
-        status === 'complete' ? <HistoryEmptyState filter={filter} query={query} /> : null
-      }
+      ListHeaderComponent={<View>{renderUnseenFavorites()}</View>}
+      ListEmptyComponent={isEmpty ? <HistoryEmptyState filter={filter} query={query} /> : null}
       ListFooterComponent={<View>{renderFooter()}</View>}
-      onEndReached={() => {
-        if (status === 'hasMore') setPaging({ filter, query, limit: views.length + BATCH_SIZE });
-      }}
+      onEndReached={loadMore}
       initialNumToRender={7}
       maxToRenderPerBatch={4}
       windowSize={5}

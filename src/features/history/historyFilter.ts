@@ -5,6 +5,8 @@ import type { CardView } from '../../storage/records';
 export type HistoryFilter =
   { kind: 'all' | 'favorites' | 'helpful' | 'steps' } | { kind: 'theme'; themeId: ThemeId };
 
+type MatchFields = Pick<CardView, 'cardId' | 'rating' | 'nextStep'>;
+
 const MINIMUM_HELPFUL_RATING = 2;
 
 /** Folds case, accents and typographic quotation marks, which keyboards insert unasked. */
@@ -18,7 +20,7 @@ function normalizeSearchText(text: string): string {
 }
 
 function matchesFilter(
-  view: CardView,
+  view: MatchFields,
   filter: HistoryFilter,
   favoriteIds: ReadonlySet<string>,
 ): boolean {
@@ -41,11 +43,11 @@ export function createHistoryMatcher(
   filter: HistoryFilter,
   query: string,
   favoriteIds: ReadonlySet<string>,
-): (view: CardView) => boolean {
+): (view: MatchFields) => boolean {
   const terms = normalizeSearchText(query).split(/\s+/).filter(Boolean);
   const cardTextsById = new Map<string, string>();
 
-  function matchesQuery({ cardId, nextStep }: CardView): boolean {
+  function matchesQuery({ cardId, nextStep }: MatchFields): boolean {
     const cardText = cardTextsById.get(cardId) ?? normalizeSearchText(findCard(cardId)?.text ?? '');
     cardTextsById.set(cardId, cardText);
     const stepText = nextStep === null ? '' : normalizeSearchText(nextStep);

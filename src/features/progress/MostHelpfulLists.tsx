@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { RowContent } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import { getSurfaceStyle, Surface } from '../../components/Surface';
+import { Surface } from '../../components/Surface';
 import { ThemedText } from '../../components/ThemedText';
-import { Touchable } from '../../components/Touchable';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { useUserData } from '../../contexts/useUserData';
-import { layout, RADIUS } from '../../theme/spacing';
+import { layout } from '../../theme/spacing';
 import { formatCount } from '../../utils/format';
-import { CardSummary, describeCardSummary } from '../cards/CardSummary';
+import { CardSummaryButton } from '../cards/CardSummaryButton';
 import { getThemeRowProps } from '../themes/themeRow';
 import { listMostHelpfulCards, listMostHelpfulThemes } from './mostHelpful';
 
@@ -36,14 +35,7 @@ export function MostHelpfulLists({
           </Surface>
         )}
         {cards.map(({ card, rating }) => (
-          <Touchable
-            key={card.id}
-            label={describeCardSummary({ card, rating })}
-            onPress={() => onOpenCard(card.id)}
-            style={[getSurfaceStyle(palette), styles.card]}
-          >
-            <CardSummary card={card} rating={rating} />
-          </Touchable>
+          <CardSummaryButton key={card.id} card={card} rating={rating} onOpenCard={onOpenCard} />
         ))}
       </Section>
       {themes.length > 0 && (
@@ -63,5 +55,3 @@ export function MostHelpfulLists({
     </>
   );
 }
-
-const styles = StyleSheet.create({ card: { borderRadius: RADIUS.card } });

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { SampleOptions } from '../../../dev/sampleData';
 import { getPageKey } from '../../../src/storage/keys';
-import { createView } from '../../support/builders';
+import { createCardState, createView } from '../../support/builders';
 import { dragPointer, getControl, waitForAnimations } from '../preview';
 import { typeText, type Scene } from './scene';
 
@@ -63,6 +63,20 @@ export const HISTORY_SCENES: Record<string, Scene> = {
     sample: noHistory,
     steps: ['History', 'Favorites'],
     expectedText: 'No favorites yet',
+  },
+  'history-unseen-favorite': {
+    sample: {
+      ...detail,
+      records: {
+        settings,
+        cardStates: [
+          createCardState('calm-002', { favorite: true }),
+          createCardState('unstuck-004', { favorite: true, seenCount: 3 }),
+        ],
+      },
+    },
+    steps: ['History', 'Favorites'],
+    expectedText: 'Saved for later',
   },
   'history-theme-sheet': {
     sample: history,
