@@ -8,6 +8,8 @@ import type { Backup, ProgressListener } from './backupFormat';
 import { mergeRecords } from './mergeRecords';
 
 const VIEWS_PER_BATCH = 1000;
+/** Each store update compares every page and notifies every subscriber, so months share one. */
+const MONTHS_PER_UPDATE = 12;
 
 async function groupViewsByMonth(views: readonly CardView[]): Promise<Map<LocalMonth, CardView[]>> {
   const yieldIfDue = createTimeSlicer();
@@ -83,16 +85,19 @@ export async function restoreBackup(
   });
 
   let addedCount = 0;
-  const viewsByMonth = await groupViewsByMonth(backup.views);
+  const months = [...(await groupViewsByMonth(backup.views))];
   const yieldIfDue = createTimeSlicer();
-  for (const [index, [month, views]] of [...viewsByMonth].entries()) {
+  for (let offset = 0; offset < months.length; offset += MONTHS_PER_UPDATE) {
     await yieldIfDue();
-    const newViews = views.filter((view) => !localViews.has(view.id));
+    const batch = months.slice(offset, offset + MONTHS_PER_UPDATE);
+    const newViews = batch.flatMap(([, views]) => views).filter((view) => !localViews.has(view.id));
     newViews.forEach(countView);
     addedCount += newViews.length;
-    store.update((data) => mergeMonth(data, month, views, localViews));
+    store.update((data) =>
+      batch.reduce((merged, [month, views]) => mergeMonth(merged, month, views, localViews), data),
+    );
     await requireFlush(store);
-    onProgress(0.25 + (0.75 * (index + 1)) / viewsByMonth.size);
+    onProgress(0.25 + (0.75 * (offset + batch.length)) / months.length);
   }
 
   store.update((data) => mergeRecords(data, backup, viewCounts));
