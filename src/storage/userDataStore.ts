@@ -42,7 +42,8 @@ export async function openUserDataStore(
   function enqueueChanges(previous: UserData, next: UserData): void {
     if (next.viewPages !== previous.viewPages) {
       viewRevision += 1;
-      for (const [pageId, page] of Object.entries(next.viewPages)) {
+      for (const pageId of Object.keys(next.viewPages)) {
+        const page = next.viewPages[pageId];
         if (page !== previous.viewPages[pageId]) writeQueue.enqueue(getPageKey(pageId), page);
       }
     }

@@ -43,13 +43,16 @@ export function findView(pages: ViewPages, key: ViewKey): CardView | undefined {
   return pageId === undefined ? undefined : pages[pageId]?.find((view) => view.id === key.id);
 }
 
-/** Adds `views`, all of `month`, to pages with room. An unread page is skipped, never replaced. */
-export function addViews(
+/**
+ * The pages that change when `views`, all of `month`, are added to those with room. An unread page
+ * is skipped, never replaced.
+ */
+export function fillPages(
   pages: ViewPages,
   month: LocalMonth,
   views: readonly CardView[],
 ): ViewPages {
-  const nextPages = { ...pages };
+  const filledPages: Record<string, CardView[]> = {};
   let addedCount = 0;
   for (let index = 0; addedCount < views.length; index += 1) {
     const pageId = `${month}/${index}`;
@@ -57,10 +60,18 @@ export function addViews(
     const page = pages[pageId] ?? [];
     if (page.length >= PAGE_SIZE) continue;
     const additions = views.slice(addedCount, addedCount + PAGE_SIZE - page.length);
-    nextPages[pageId] = [...page, ...additions];
+    filledPages[pageId] = [...page, ...additions];
     addedCount += additions.length;
   }
-  return nextPages;
+  return filledPages;
+}
+
+export function addViews(
+  pages: ViewPages,
+  month: LocalMonth,
+  views: readonly CardView[],
+): ViewPages {
+  return { ...pages, ...fillPages(pages, month, views) };
 }
 
 function editPage(

@@ -1,14 +1,14 @@
 import type { CardView, UserData } from '../../storage/records';
 import { scanViews } from '../../storage/scanViews';
 import type { UserDataStore } from '../../storage/userDataStore';
-import { addViews, updateView } from '../../storage/viewPages';
+import { fillPages, updateView } from '../../storage/viewPages';
 import { getMonth, type LocalMonth } from '../../utils/localDate';
 import { createTimeSlicer } from '../../utils/scheduling';
 import type { Backup, ProgressListener } from './backupFormat';
 import { mergeRecords } from './mergeRecords';
 
 const VIEWS_PER_BATCH = 1000;
-/** Each store update compares every page and notifies every subscriber, so months share one. */
+/** Each store update copies and compares the whole page table, so months share one. */
 const MONTHS_PER_UPDATE = 12;
 
 async function groupViewsByMonth(views: readonly CardView[]): Promise<Map<LocalMonth, CardView[]>> {
@@ -35,25 +35,26 @@ function getMissingFields(local: CardView, restored: CardView): Partial<CardView
   };
 }
 
-function mergeMonth(
+function mergeMonths(
   data: UserData,
-  month: LocalMonth,
-  restoredViews: readonly CardView[],
+  months: readonly [LocalMonth, CardView[]][],
   localViews: ReadonlyMap<string, CardView>,
 ): UserData {
   let viewPages = data.viewPages;
-  const additions: CardView[] = [];
-  for (const restored of restoredViews) {
+  for (const restored of months.flatMap(([, views]) => views)) {
     const local = localViews.get(restored.id);
-    if (!local) {
-      additions.push(restored);
-      continue;
-    }
+    if (!local) continue;
     const changes = getMissingFields(local, restored);
     if (Object.keys(changes).length > 0) viewPages = updateView(viewPages, local, changes);
   }
-  if (additions.length > 0) viewPages = addViews(viewPages, month, additions);
-  return viewPages === data.viewPages ? data : { ...data, viewPages };
+  const filledPages = months.map(([month, views]) =>
+    fillPages(
+      viewPages,
+      month,
+      views.filter((view) => !localViews.has(view.id)),
+    ),
+  );
+  return { ...data, viewPages: Object.assign({}, viewPages, ...filledPages) };
 }
 
 async function requireFlush(store: UserDataStore): Promise<void> {
@@ -93,9 +94,7 @@ export async function restoreBackup(
     const newViews = batch.flatMap(([, views]) => views).filter((view) => !localViews.has(view.id));
     newViews.forEach(countView);
     addedCount += newViews.length;
-    store.update((data) =>
-      batch.reduce((merged, [month, views]) => mergeMonth(merged, month, views, localViews), data),
-    );
+    store.update((data) => mergeMonths(data, batch, localViews));
     await requireFlush(store);
     onProgress(0.25 + (0.75 * (offset + batch.length)) / months.length);
   }
