@@ -79,3 +79,13 @@ export function getCardTextStyle(
     lineHeight: size * 1.345,
   };
 }
+
+/** A generous width of one character of either card font, as a share of the font size. */
+const CHARACTER_WIDTH_RATIO = 0.66;
+
+/** The largest system font scale at which the longest word of `text` fits `lineWidth`. */
+export function getMaxFontScale(text: string, fontSize: number, lineWidth: number): number {
+  const longestWordLength = Math.max(...text.split(/[\s-]/).map((word) => word.length));
+  const fittingScale = lineWidth / (longestWordLength * CHARACTER_WIDTH_RATIO * fontSize);
+  return Math.max(1, Math.min(MAX_FONT_SCALE.content, fittingScale));
+}

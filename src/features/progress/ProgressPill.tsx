@@ -56,5 +56,5 @@ export function ProgressPill({ onPress }: { onPress: () => void }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  pill: { minHeight: TOUCH_TARGET, paddingHorizontal: 13, borderRadius: RADIUS.pill },
+  pill: { minHeight: TOUCH_TARGET, paddingHorizontal: 13, borderRadius: RADIUS.hero },
 });
