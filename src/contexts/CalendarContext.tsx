@@ -1,7 +1,8 @@
 import { createContext, useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 
+import { readTimestamp } from '../services/readTimestamp';
 import type { Clock, Region } from '../services/types';
-import { createTimestamp, getLocalDate, type LocalDate, type Timestamp } from '../utils/localDate';
+import { getLocalDate, type LocalDate, type Timestamp } from '../utils/localDate';
 import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -41,10 +42,7 @@ export function CalendarProvider({ children }: { children: ReactNode }): ReactNo
     };
   }, [lifecycle, refreshState]);
 
-  const getTimestamp = useCallback(
-    () => createTimestamp(clock.getTime(), clock.getRegion().timeZone),
-    [clock],
-  );
+  const getTimestamp = useCallback(() => readTimestamp(clock), [clock]);
   const calendar = useMemo(() => ({ ...state, getTimestamp }), [state, getTimestamp]);
   return <CalendarContext value={calendar}>{children}</CalendarContext>;
 }

@@ -1,5 +1,6 @@
+import { readTimestamp } from '../services/readTimestamp';
 import type { KeyValueStorage, Services } from '../services/types';
-import { getLocalDate, getMonth } from '../utils/localDate';
+import { getMonth } from '../utils/localDate';
 import { getPageKey, getQuarantineKey, getRecordKey, listPageIds } from './keys';
 import {
   DEFAULT_RECORDS,
@@ -79,7 +80,7 @@ export async function readUserData(services: StorageServices): Promise<ReadResul
   const records = indexValues(RECORD_NAMES, storedRecords) as Records;
 
   const unreadPages = Object.fromEntries(listPageIds(keys).map((pageId) => [pageId, null]));
-  const today = getLocalDate(clock.getTime(), clock.getRegion().timeZone);
+  const today = readTimestamp(clock).localDate;
   const months = new Set([today, records.stepDraft?.view.localDate ?? today].map(getMonth));
   const pageIds = [...months].flatMap((month) => listMonthPageIds(unreadPages, month));
   const storedPages = await readPages(storage, pageIds);

@@ -17,8 +17,13 @@ export const SITUATIONS: readonly Situation[] = [
   { name: 'Need a reset', themeIds: ['calm', 'resilience'] },
 ];
 
+/** Every card fits when no situation is chosen. */
+export function isInSituation(card: Card, situation: Situation | null): boolean {
+  return situation?.themeIds.includes(card.themeId) ?? true;
+}
+
 export function listSituationCards(situation: Situation | null): readonly Card[] {
-  return situation ? CARDS.filter((card) => situation.themeIds.includes(card.themeId)) : CARDS;
+  return CARDS.filter((card) => isInSituation(card, situation));
 }
 
 /** The themes of `situation` that are switched on. */

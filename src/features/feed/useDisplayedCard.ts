@@ -12,7 +12,7 @@ import type { Timestamp } from '../../utils/localDate';
 import { listEligibleCards } from '../cards/eligibility';
 import { createViewOrigin } from '../cards/views';
 import { selectCard } from './selection';
-import { listSituationCards, type Situation } from './situations';
+import { isInSituation, listSituationCards, type Situation } from './situations';
 import { createStopwatch, type Stopwatch } from './stopwatch';
 
 /** One showing of a card. Its View is stored under `origin` later, or never. */
@@ -70,8 +70,8 @@ export function useDisplayedCard(situation: Situation | null, visit: Timestamp):
   const needsNewCard = useUserData((data) => {
     if (data.stepDraft) return false;
     if (!display) return true;
-    const isInSituation = situation?.themeIds.includes(display.card.themeId) ?? true;
-    return !isInSituation || listEligibleCards([display.card], data).length === 0;
+    const { card } = display;
+    return !isInSituation(card, situation) || listEligibleCards([card], data).length === 0;
   });
 
   const refreshDisplay = useCallback(() => {

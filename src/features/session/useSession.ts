@@ -1,10 +1,10 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import type { SessionActions } from '../../contexts/SessionContext';
+import { readTimestamp } from '../../services/readTimestamp';
 import type { Services } from '../../services/types';
 import { NewerFormatError } from '../../storage/storedValue';
 import { openUserDataStore, type UserDataStore } from '../../storage/userDataStore';
-import { createTimestamp } from '../../utils/localDate';
 import { createSerialQueue } from '../../utils/scheduling';
 import { useExclusiveTask } from '../../utils/useExclusiveTask';
 import { enforceReminderLimit } from '../reminders/reminders';
@@ -45,9 +45,7 @@ export function useSession(services: Services): Session {
       });
       // A kill between two writes can leave a lapsed entitlement with its reminders enabled.
       openedStore.update(enforceReminderLimit);
-      const { clock } = services;
-      const launch = createTimestamp(clock.getTime(), clock.getRegion().timeZone);
-      openedStore.update((data) => redateStepDraft(data, launch));
+      openedStore.update((data) => redateStepDraft(data, readTimestamp(services.clock)));
       return { status: 'ready', store: openedStore };
     } catch (error) {
       const status = error instanceof NewerFormatError ? 'newerFormat' : 'readFailed';
